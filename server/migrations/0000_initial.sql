@@ -1,0 +1,77 @@
+CREATE TABLE "devices" (
+	"id" text PRIMARY KEY NOT NULL,
+	"type" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"household_id" text,
+	"pairing_code" text,
+	"pairing_expires_at" timestamp with time zone NOT NULL,
+	"connection_id" text,
+	"heartbeat_at" timestamp with time zone,
+	CONSTRAINT "devices_secret_hash" UNIQUE("secret_hash"),
+	CONSTRAINT "devices_pairing_code" UNIQUE("pairing_code")
+);
+--> statement-breakpoint
+CREATE TABLE "households" (
+	"id" text PRIMARY KEY NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "commits" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"household_id" text NOT NULL,
+	"operation_key" text,
+	"actor_id" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "commits_operation_key" UNIQUE("household_id","operation_key")
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"household_id" text NOT NULL,
+	"resource" text NOT NULL,
+	"id" text NOT NULL,
+	"data" jsonb,
+	"edit_stamps" jsonb NOT NULL,
+	"revision" integer NOT NULL,
+	"commit_id" uuid NOT NULL,
+	CONSTRAINT "records_household_id_resource_id_pk" PRIMARY KEY("household_id","resource","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"household_id" text,
+	"role" text,
+	"subscription" jsonb,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commits" ADD CONSTRAINT "commits_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "records_household_id_revision_index" ON "records" USING btree ("household_id","revision");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");

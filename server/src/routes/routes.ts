@@ -1,0 +1,20 @@
+import type { Services } from '../services/services';
+import { createAuthRoutes } from './auth';
+import { createDeviceRoutes } from './devices';
+import { createHealthRoutes } from './health';
+import { createHouseholdRoutes } from './households';
+import type { Route } from './route';
+import { createSyncRoutes } from './sync';
+
+// Express matches routes in order, so the busiest come first.
+const ROUTE_FACTORIES = [
+  createSyncRoutes,
+  createAuthRoutes,
+  createDeviceRoutes,
+  createHealthRoutes,
+  createHouseholdRoutes,
+];
+
+export function createRoutes(services: Services): Route[] {
+  return ROUTE_FACTORIES.flatMap((createAreaRoutes) => createAreaRoutes(services));
+}

@@ -1,0 +1,5 @@
+import { deviceRemovalTrigger } from '../devices/deviceRemovalTrigger';
+import { memberTrigger } from '../households/memberTrigger';
+import type { RecordTrigger } from './RecordWriter';
+
+export const RECORD_TRIGGERS: readonly RecordTrigger[] = [deviceRemovalTrigger, memberTrigger];

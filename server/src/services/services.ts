@@ -1,0 +1,26 @@
+import type PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { PurchaseVerifier } from './billing/purchaseVerifier';
+import type { Database } from './database/database';
+import type { LiveBus } from './live/LiveBus';
+import type { Mailer } from './mail/mailer';
+
+/** What an entry point hands to `startServer`. */
+export interface ServerOptions {
+  config: Config;
+  logger: Logger;
+  clock: { now(): number };
+  mailer: Mailer;
+  /** Null when no store is connected. */
+  purchaseVerifier: PurchaseVerifier | null;
+  migrationsDirectory: string;
+  /** The built wall page. */
+  displayDirectory: string;
+}
+
+export interface Services extends ServerOptions {
+  database: Database;
+  liveBus: LiveBus;
+  jobQueue: PgBoss;
+}

@@ -1,0 +1,46 @@
+/** A calendar date as `YYYY-MM-DD`. String order is date order. */
+export type LocalDate = string;
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export function toEpochDay(date: LocalDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function fromEpochDay(epochDay: number): LocalDate {
+  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return toEpochDay(to) - toEpochDay(from);
+}
+
+/** Returns 1 for Monday through 7 for Sunday. */
+export function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay() || DAYS_PER_WEEK;
+}
+
+/** Returns Monday through Sunday of the week that contains `date`. */
+export function getWeekRange(date: LocalDate): DateRange {
+  const firstDate = addDays(date, 1 - getWeekday(date));
+  return { firstDate, lastDate: addDays(firstDate, DAYS_PER_WEEK - 1) };
+}
+
+export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {
+  const length = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length }, (_, index) => addDays(firstDate, index));
+}

@@ -1,0 +1,22 @@
+import { useSyncExternalStore } from 'react';
+import { MINUTE_MS } from '../calendar/dates';
+
+// Polling, unlike a timer set for the next minute, also follows sleep and clock corrections.
+const POLL_INTERVAL_MS = 1000;
+
+function subscribeToClock(onTick: () => void): () => void {
+  const timer = setInterval(onTick, POLL_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
+
+/** Renders again only when the value that `selector` derives from the current time changes. */
+export function useClockSelector<Value extends string | number | boolean>(
+  selector: (nowMs: number) => Value,
+): Value {
+  return useSyncExternalStore(subscribeToClock, () => selector(Date.now()));
+}
+
+/** Returns the start of the current minute. */
+export function useCurrentMinuteMs(): number {
+  return useClockSelector((nowMs) => nowMs - (nowMs % MINUTE_MS));
+}

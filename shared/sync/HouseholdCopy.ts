@@ -1,0 +1,85 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { FieldValues, UntypedChange } from '../contract/changes';
+import { getRecordKey, getResourceDefinition, type ResourceName } from '../contract/resources';
+import type { Operation, RecordSnapshot } from '../contract/sync';
+import { RecordIndex } from './RecordIndex';
+
+type RecordIdentity = Pick<RecordSnapshot, 'resource' | 'id'>;
+type PendingChange = UntypedChange & { editedAtMs: number };
+
+/** What screens draw: the records that the server confirmed, with the queued edits on top. */
+export class HouseholdCopy extends RecordIndex {
+  private readonly confirmedRecords = new Map<string, RecordSnapshot>();
+  private readonly pendingChanges = new Map<string, PendingChange[]>();
+  private readonly versions = new Map<ResourceName, number>();
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly actorId: string) {
+    super();
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Returns a number that increases whenever a record of `resource` changes. */
+  getVersion(resource: ResourceName): number {
+    return this.versions.get(resource) ?? 0;
+  }
+
+  applySnapshots(snapshots: readonly RecordSnapshot[], { isReset = false } = {}): void {
+    const discarded = isReset ? [...this.confirmedRecords.values()] : [];
+    if (isReset) this.confirmedRecords.clear();
+    for (const snapshot of snapshots) {
+      if (snapshot.data) this.confirmedRecords.set(getRecordKey(snapshot), snapshot);
+      else this.confirmedRecords.delete(getRecordKey(snapshot));
+    }
+    this.recomputeRecords([...discarded, ...snapshots]);
+  }
+
+  setPendingOperations(operations: readonly Operation[]): void {
+    const previousChanges = [...this.pendingChanges.values()].flat();
+    const changes = operations.flatMap(({ changes, editedAtMs }) =>
+      changes.map((change) => ({ ...change, editedAtMs })),
+    );
+    this.pendingChanges.clear();
+    for (const change of changes) {
+      const recordChanges = this.pendingChanges.get(getRecordKey(change)) ?? [];
+      recordChanges.push(change);
+      this.pendingChanges.set(getRecordKey(change), recordChanges);
+    }
+    this.recomputeRecords([...previousChanges, ...changes]);
+  }
+
+  private recomputeRecords(identities: readonly RecordIdentity[]): void {
+    let hasChanged = false;
+    for (const { resource, id } of identities) {
+      const data = this.computeData(getRecordKey({ resource, id }));
+      // An unchanged record keeps its identity, so confirming an edit causes no render.
+      if (isDeepEqual(data && { ...data, id }, this.get(resource, id) ?? null)) continue;
+      this.setRecord({ resource, id, data });
+      this.versions.set(resource, this.getVersion(resource) + 1);
+      hasChanged = true;
+    }
+    if (hasChanged) this.listeners.forEach((listener) => listener());
+  }
+
+  private computeData(recordKey: string): FieldValues | null {
+    let data = this.confirmedRecords.get(recordKey)?.data ?? null;
+    for (const change of this.pendingChanges.get(recordKey) ?? []) {
+      data = this.applyPendingChange(data, change);
+    }
+    return data;
+  }
+
+  private applyPendingChange(data: FieldValues | null, change: PendingChange): FieldValues | null {
+    if (change.action === 'delete') return null;
+    if (change.action === 'update') return data && { ...data, ...change.fields };
+    const serverFields = getResourceDefinition(change.resource).initializeServerFields?.({
+      actorId: this.actorId,
+      editedAtMs: change.editedAtMs,
+    });
+    return data ?? { ...change.fields, ...serverFields };
+  }
+}

@@ -1,0 +1,8 @@
+const INITIAL_DELAY_MS = 250;
+const MAX_DELAY_MS = 15_000;
+
+/** Exponential backoff with jitter, so that clients do not all return at once after an outage. */
+export function getBackoffDelayMs(failureCount: number): number {
+  const delayMs = Math.min(MAX_DELAY_MS, INITIAL_DELAY_MS * 2 ** (failureCount - 1));
+  return delayMs * (0.5 + Math.random() / 2);
+}

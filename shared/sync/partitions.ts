@@ -1,0 +1,44 @@
+import { DAY_MS, toEpochDay, type DateRange } from '../calendar/dates';
+import type { FieldValues } from '../contract/changes';
+import type { DataOf, ResourceName } from '../contract/resources';
+
+// Events are grouped by when they occur, in memory and in storage, so that opening a week reads a
+// few partitions however many events the household has. An event belongs to the smallest
+// partition size that is at least its span, and to the partition of that size in which it starts.
+const PARTITION_SIZES_IN_DAYS = [7, 56, 448, 3584];
+
+/** Holds endless series and all records other than events. Every range includes it. */
+const UNBOUNDED_PARTITION = 'unbounded';
+
+/** Partitions use UTC dates, which differ from local dates by at most one day. */
+const TIME_ZONE_MARGIN_DAYS = 1;
+
+function getSpanInDays({ time, repeat }: DataOf<'event'>): number {
+  const startMs = Date.parse(time.start);
+  const durationDays = (Date.parse(time.end) - startMs) / DAY_MS;
+  if (!repeat) return durationDays;
+  if (!repeat.until) return Infinity;
+  return toEpochDay(repeat.until) + 1 + TIME_ZONE_MARGIN_DAYS - startMs / DAY_MS + durationDays;
+}
+
+export function getPartition(resource: ResourceName, data: FieldValues): string {
+  if (resource !== 'event') return UNBOUNDED_PARTITION;
+  const event = data as DataOf<'event'>;
+  const spanDays = getSpanInDays(event);
+  const size = PARTITION_SIZES_IN_DAYS.find((candidate) => candidate >= spanDays);
+  if (size === undefined) return UNBOUNDED_PARTITION;
+  return `${size}:${Math.floor(Date.parse(event.time.start) / DAY_MS / size)}`;
+}
+
+/** Lists every partition that can hold an event with an occurrence in `range`. */
+export function listPartitions({ firstDate, lastDate }: DateRange): string[] {
+  const firstDay = toEpochDay(firstDate) - TIME_ZONE_MARGIN_DAYS;
+  const lastDay = toEpochDay(lastDate) + TIME_ZONE_MARGIN_DAYS;
+  const boundedPartitions = PARTITION_SIZES_IN_DAYS.flatMap((size) => {
+    // An event can extend from the previous partition into this one, but no further.
+    const firstIndex = Math.floor(firstDay / size) - 1;
+    const length = Math.floor(lastDay / size) - firstIndex + 1;
+    return Array.from({ length }, (_, offset) => `${size}:${firstIndex + offset}`);
+  });
+  return [UNBOUNDED_PARTITION, ...boundedPartitions];
+}
