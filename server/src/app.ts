@@ -20,7 +20,11 @@ export function createApp(services: Services): Express {
 
   for (const route of createRoutes(services)) {
     const { method, path } = route.endpoint;
-    app[method](path, createRequestLogger(services.logger, path), createRouteHandler(services, route));
+    app[method](
+      path,
+      createRequestLogger(services.logger, path),
+      createRouteHandler(services, route),
+    );
   }
   app.use('/wall', serveStatic(services.displayDirectory));
 

@@ -24,7 +24,11 @@ export function getCoveredDates(time: EventTime, timeZone: string): DateRange {
 /** Moves `time` to start on `date`, keeping the wall-clock times of its start and end. */
 export function moveTimeToDate(time: EventTime, date: LocalDate, timeZone: string): EventTime {
   if (time.allDay) {
-    return { allDay: true, start: date, end: addDays(date, countDaysBetween(time.start, time.end)) };
+    return {
+      allDay: true,
+      start: date,
+      end: addDays(date, countDaysBetween(time.start, time.end)),
+    };
   }
   const start = toLocalDateTime(Date.parse(time.start), timeZone);
   const end = toLocalDateTime(Date.parse(time.end), timeZone);

@@ -32,7 +32,7 @@ function removeDefault(schema: z.core.$ZodType) {
 function createFieldSchemas(resource: ResourceName) {
   const { shape } = getResourceDefinition(resource).fields;
   // An update must not fill absent fields with their defaults.
-  const updateEntries = Object.entries(shape).map(
+  const updateEntries = Object.entries<z.ZodType>(shape).map(
     ([name, schema]) => [name, z.optional(removeDefault(schema))] as const,
   );
   const create = z.strictObject(shape);
@@ -65,7 +65,10 @@ export const changeSchema = z.discriminatedUnion('action', [
 /** Returns `change` with normalized fields and defaults. Throws a ZodError for invalid fields. */
 export function parseChangeFields(change: UntypedChange): UntypedChange {
   if (change.action === 'delete') return change;
-  return { ...change, fields: getFieldSchemas(change.resource)[change.action].parse(change.fields) };
+  return {
+    ...change,
+    fields: getFieldSchemas(change.resource)[change.action].parse(change.fields),
+  };
 }
 
 export interface ReferencedRecord extends Reference {
@@ -81,4 +84,3 @@ export function listReferencedRecords({ resource, fields }: UntypedChange): Refe
     [fields?.[field] ?? []].flat().map((id) => ({ ...reference, id, field }) as ReferencedRecord),
   );
 }
-

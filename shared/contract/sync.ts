@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { changeSchema } from './changes';
+import { changeSchema, type UntypedChange } from './changes';
 import { defineEndpoint } from './endpoint';
 import { MAX_CHANGES_PER_OPERATION } from './limits';
 import { idParamsSchema, idSchema } from './primitives';
@@ -13,7 +13,10 @@ const operationSchema = z.object({
   editedAtMs: z.number(),
   changes: z.array(changeSchema).min(1).max(MAX_CHANGES_PER_OPERATION),
 });
-export type Operation = z.infer<typeof operationSchema>;
+
+export interface Operation extends z.infer<typeof operationSchema> {
+  changes: UntypedChange[];
+}
 
 export const submitOperationEndpoint = defineEndpoint({
   summary: 'Apply a group of changes atomically, at most once per key.',

@@ -10,7 +10,7 @@ export class RetryingTask {
 
   constructor(
     private readonly task: () => Promise<void>,
-    private readonly onError: (error: unknown) => void,
+    private readonly onError?: (error: unknown) => void,
   ) {}
 
   /** Resolves once a run that started after this call has succeeded or failed. */
@@ -43,6 +43,6 @@ export class RetryingTask {
     if (this.isStopped) return;
     this.failureCount += 1;
     this.retryTimer = setTimeout(() => void this.run(), getBackoffDelayMs(this.failureCount));
-    this.onError(error);
+    this.onError?.(error);
   }
 }

@@ -118,7 +118,11 @@ export class SyncClient {
   async submit(changes: readonly Change[]): Promise<void> {
     if (changes.length === 0) return;
     const parsedChanges = changes.map(parseChangeFields);
-    await this.queue.append({ key: this.createId(), editedAtMs: Date.now(), changes: parsedChanges });
+    await this.queue.append({
+      key: this.createId(),
+      editedAtMs: Date.now(),
+      changes: parsedChanges,
+    });
     void this.sendTask.run();
   }
 
@@ -165,7 +169,8 @@ export class SyncClient {
 
   private async loadRemainingRecords(): Promise<void> {
     try {
-      if (this.cursor) await this.cache.readRemainingRecords((page) => this.copy.applySnapshots(page));
+      if (this.cursor)
+        await this.cache.readRemainingRecords((page) => this.copy.applySnapshots(page));
     } catch (error) {
       this.cursor = undefined;
       this.options.onUnexpectedError(error);

@@ -1,6 +1,15 @@
 import type { FieldValues } from '@alcove/shared/contract/changes';
 import type { ResourceName } from '@alcove/shared/contract/resources';
-import { index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createInstantColumn } from './columns';
 import { createHouseholdIdColumn } from './households';
 

@@ -27,7 +27,10 @@ export function createDeviceRoutes(services: Services): Route[] {
       const records = await readRecords(database, caller.householdId, ['device', 'deviceSettings']);
       return records.list('device').map((device) => {
         const requestedSettings = records.get('deviceSettings', device.id) ?? device.settings;
-        return { ...device, pendingSettings: getPendingSettings(device.settings, requestedSettings) };
+        return {
+          ...device,
+          pendingSettings: getPendingSettings(device.settings, requestedSettings),
+        };
       });
     }),
     defineRoute(pairDeviceEndpoint, ({ caller, body }) =>

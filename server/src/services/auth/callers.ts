@@ -25,8 +25,7 @@ export type HouseholdCaller = Membership &
   ({ role: 'owner' } | { role: 'member' } | { role: 'device'; deviceType: DeviceType });
 
 export type Caller =
-  | HouseholdCaller
-  | (Identity & ({ role: 'userWithoutHousehold' } | { role: 'unpairedDevice' }));
+  HouseholdCaller | (Identity & ({ role: 'userWithoutHousehold' } | { role: 'unpairedDevice' }));
 
 interface CallerRow extends Identity {
   householdId: string | null;
@@ -67,7 +66,8 @@ export async function findCaller(
   if (!rows[0]) return undefined;
 
   const { subscription, ...row } = rows[0];
-  if (!row.householdId) return { ...row, role: isDevice ? 'unpairedDevice' : 'userWithoutHousehold' };
+  if (!row.householdId)
+    return { ...row, role: isDevice ? 'unpairedDevice' : 'userWithoutHousehold' };
   const entitlement = { subscription, defaultTier: config.DEFAULT_TIER };
   const tier = getEffectiveTier(entitlement, clock.now());
   return { ...row, entitlement, tier } as HouseholdCaller;

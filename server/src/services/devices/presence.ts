@@ -17,7 +17,10 @@ export function markDeviceOnline(services: Services, connection: DeviceConnectio
   const { id, householdId, connectionId } = connection;
   const heartbeatAt = new Date(services.clock.now());
   return writeRecords(services, { householdId }, async (writer) => {
-    await writer.transaction.update(devices).set({ connectionId, heartbeatAt }).where(eq(devices.id, id));
+    await writer.transaction
+      .update(devices)
+      .set({ connectionId, heartbeatAt })
+      .where(eq(devices.id, id));
     const fields = { online: true, lastSeenAt: heartbeatAt.toISOString() };
     await writer.apply([{ resource: 'device', id, action: 'update', fields }]);
   });

@@ -24,9 +24,12 @@ function createPairingValues({ clock }: Services) {
 export async function registerDevice(services: Services, type: DeviceType) {
   const deviceId = randomUUID();
   const secret = createToken(DEVICE_SECRET_PREFIX);
-  await services.database
-    .insert(devices)
-    .values({ id: deviceId, type, secretHash: hashToken(secret), ...createPairingValues(services) });
+  await services.database.insert(devices).values({
+    id: deviceId,
+    type,
+    secretHash: hashToken(secret),
+    ...createPairingValues(services),
+  });
   return { deviceId, secret };
 }
 

@@ -28,7 +28,12 @@ export function createHousehold(
     await writeRecordsInTransaction(services, transaction, { householdId }, (writer) =>
       writer.apply([
         { resource: 'household', id: householdId, action: 'create', fields },
-        { resource: 'member', id: userId, action: 'create', fields: { displayName, role: 'owner' } },
+        {
+          resource: 'member',
+          id: userId,
+          action: 'create',
+          fields: { displayName, role: 'owner' },
+        },
       ]),
     );
     return getUser(transaction, userId);

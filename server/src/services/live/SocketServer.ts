@@ -59,12 +59,18 @@ export class SocketServer {
 
   /** Runs for the lifetime of `socket`. */
   private async serveSocket(socket: WebSocket): Promise<void> {
-    const closed = new Promise<undefined>((resolve) => socket.once('close', () => resolve(undefined)));
+    const closed = new Promise<undefined>((resolve) =>
+      socket.once('close', () => resolve(undefined)),
+    );
     const caller = await Promise.race([this.authenticateSocket(socket), closed]);
     if (!caller) return;
 
     const connection = { id: randomUUID(), socket, caller, isAwaitingPong: false };
-    const presence = { id: caller.id, householdId: caller.householdId, connectionId: connection.id };
+    const presence = {
+      id: caller.id,
+      householdId: caller.householdId,
+      connectionId: connection.id,
+    };
     const connections = this.connectionsByHousehold.get(caller.householdId) ?? new Set();
     this.connectionsByHousehold.set(caller.householdId, connections.add(connection));
     socket.on('pong', () => (connection.isAwaitingPong = false));

@@ -129,14 +129,21 @@ export class RecordWriter {
 
   private async cascadeDeletions(deletions: readonly RecordIdentity[]): Promise<void> {
     for (const { resource, field, targetResource, onDelete } of REFERENCE_FIELDS) {
-      const values = deletions.filter((record) => record.resource === targetResource).map(({ id }) => id);
+      const values = deletions
+        .filter((record) => record.resource === targetResource)
+        .map(({ id }) => id);
       if (values.length === 0) continue;
       const referrers = await this.list(resource, { field, values });
       await this.applyUntyped(
         referrers.map((record) =>
           onDelete === 'cascade'
             ? { resource, id: record.id, action: 'delete' }
-            : { resource, id: record.id, action: 'update', fields: clearReference(record, field, values) },
+            : {
+                resource,
+                id: record.id,
+                action: 'update',
+                fields: clearReference(record, field, values),
+              },
         ),
       );
     }

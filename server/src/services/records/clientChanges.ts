@@ -71,7 +71,9 @@ export async function applyClientChanges(
   const changes = untrustedChanges.map(parseChangeFields);
   await writer.loadRows([...changes, ...changes.flatMap(listReferencedRecords)]);
 
-  const creations = new Map(changes.filter(isCreation).map((change) => [getRecordKey(change), change]));
+  const creations = new Map(
+    changes.filter(isCreation).map((change) => [getRecordKey(change), change]),
+  );
   const addServerFields = (change: UntypedChange): UntypedChange => {
     if (change.action === 'update' || change.action === 'delete') return change;
     const { initializeServerFields } = getResourceDefinition(change.resource);

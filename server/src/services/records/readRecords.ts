@@ -13,7 +13,9 @@ export async function readRecord<R extends ResourceName>(
   const [row] = await database
     .select({ data: records.data })
     .from(records)
-    .where(and(eq(records.householdId, householdId), eq(records.resource, resource), eq(records.id, id)));
+    .where(
+      and(eq(records.householdId, householdId), eq(records.resource, resource), eq(records.id, id)),
+    );
   return row?.data ? ({ ...row.data, id } as RecordOf<R>) : undefined;
 }
 
@@ -27,6 +29,8 @@ export async function readRecords(
   const snapshots = await database
     .select({ resource, id, data })
     .from(records)
-    .where(and(eq(records.householdId, householdId), inArray(resource, resources), isNotNull(data)));
+    .where(
+      and(eq(records.householdId, householdId), inArray(resource, resources), isNotNull(data)),
+    );
   return new RecordIndex(snapshots);
 }

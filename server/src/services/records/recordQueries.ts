@@ -41,7 +41,11 @@ export async function selectRecordRows(
         select resource, id, data, edit_stamps as "editStamps" from records
         where household_id = $1 and resource = requested.resource and id = requested.id limit 1
       ) found`,
-    values: [householdId, identities.map(({ resource }) => resource), identities.map(({ id }) => id)],
+    values: [
+      householdId,
+      identities.map(({ resource }) => resource),
+      identities.map(({ id }) => id),
+    ],
   });
   return rows;
 }
@@ -67,6 +71,12 @@ export async function storeRecordRows(
           data = excluded.data, edit_stamps = excluded.edit_stamps, revision = excluded.revision),
       advanced as (update households set revision = $4 where id = $1)
       select pg_notify('${LIVE_CHANNEL}', $5)`,
-    values: [householdId, commit.id, JSON.stringify(numberedRows), revision, JSON.stringify(envelope)],
+    values: [
+      householdId,
+      commit.id,
+      JSON.stringify(numberedRows),
+      revision,
+      JSON.stringify(envelope),
+    ],
   });
 }

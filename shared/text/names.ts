@@ -1,0 +1,15 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Returns the first character of each of the first two words of `name`, in upper case. */
+export function getInitials(name: string): string {
+  const words = name.split(' ').slice(0, 2);
+  return words
+    .map((word) => [...splitGraphemes(word)][0] ?? '')
+    .join('')
+    .toUpperCase();
+}
+
+/** Returns a copy of `items` in the alphabetical order of the text that `getText` selects. */
+export function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {
+  return [...items].sort((first, second) => getText(first).localeCompare(getText(second)));
+}
