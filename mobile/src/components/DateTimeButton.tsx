@@ -1,0 +1,52 @@
+import { parseTimeOfDay } from '@alcove/shared/calendar/timeZones';
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { formatDate, formatTime } from '../locales/formatting';
+import { useServices, type DateTimePickerProps } from '../services/services';
+import { colors, radii, sizes, spacing } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface DateTimeButtonProps extends Omit<DateTimePickerProps, 'onClose'> {
+  disabled?: boolean;
+  isInvalid?: boolean;
+}
+
+/** Shows a date or a time, and opens the platform's picker for it. */
+export function DateTimeButton({ disabled, isInvalid, ...pickerProps }: DateTimeButtonProps) {
+  const { DateTimePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const { mode, label, value } = pickerProps;
+  const text = mode === 'date' ? formatDate(value, 'short') : formatTime(parseTimeOfDay(value));
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}, ${text}`}
+        disabled={disabled}
+        onPress={openPicker}
+        style={styles.button}
+      >
+        <Text variant="callout" color={isInvalid ? 'danger' : 'text'}>
+          {text}
+        </Text>
+      </Touchable>
+      {isOpen && <DateTimePicker {...pickerProps} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.raised,
+  },
+});

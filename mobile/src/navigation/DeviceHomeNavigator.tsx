@@ -1,0 +1,67 @@
+import { hasFeature } from '@alcove/shared/contract/tiers';
+import { useRecord, useTier } from '@alcove/shared/react/syncHooks';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { useCloseScreenWhen } from '../hooks/useCloseScreenWhen';
+import { colors, spacing, typography } from '../theme';
+import { DEVICE_TABS } from './deviceTabs';
+import { openPaywall } from './navigationRef';
+import { renderScreenLayout } from './screenLayout';
+import { HEADER_OPTIONS } from './screenOptions';
+import type { DeviceTabParamList, StackScreenProps } from './types';
+
+const TAB_BAR_HEIGHT = 56;
+
+const Tabs = createBottomTabNavigator<DeviceTabParamList>();
+
+export function DeviceHomeNavigator({ route }: StackScreenProps<'DeviceHome'>) {
+  const { t } = useTranslation('devices');
+  const { deviceId } = route.params;
+  const device = useRecord('device', deviceId);
+  const tier = useTier();
+  const insets = useSafeAreaInsets();
+  useCloseScreenWhen(!device);
+  if (!device) return null;
+
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      screenLayout={renderScreenLayout}
+      screenOptions={{
+        ...HEADER_OPTIONS,
+        headerTitle: device.name,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarAllowFontScaling: false,
+        // The negative margin fits five labels on a 320 pt screen.
+        tabBarLabelStyle: {
+          ...typography.blockDetail,
+          marginHorizontal: -spacing.xs,
+          maxWidth: '120%',
+        },
+      }}
+    >
+      {DEVICE_TABS[device.type].map(({ name, icon, component, feature }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          initialParams={{ deviceId }}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} color={focused ? 'accent' : 'secondary'} />
+            ),
+          }}
+          listeners={{
+            tabPress: () => {
+              if (feature && !hasFeature(tier, feature)) openPaywall(feature);
+            },
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

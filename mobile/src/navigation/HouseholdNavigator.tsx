@@ -1,0 +1,54 @@
+import { useIsHouseholdLoaded } from '@alcove/shared/react/syncHooks';
+import { useTranslation } from 'react-i18next';
+import { AddDeviceScreen } from '../screens/devices/AddDeviceScreen';
+import { DevicesScreen } from '../screens/devices/DevicesScreen';
+import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
+import { ListEditorScreen } from '../screens/lists/ListEditorScreen';
+import { ListsScreen } from '../screens/lists/ListsScreen';
+import { FirstLoadScreen } from '../screens/sync/FirstLoadScreen';
+import { UnsentChangesScreen } from '../screens/sync/UnsentChangesScreen';
+import { DeviceHomeNavigator } from './DeviceHomeNavigator';
+import { renderScreenLayout } from './screenLayout';
+import { MODAL_OPTIONS, Stack, STACK_OPTIONS } from './screenOptions';
+
+export function HouseholdNavigator() {
+  const { t } = useTranslation();
+  const isLoaded = useIsHouseholdLoaded();
+  if (!isLoaded) return <FirstLoadScreen />;
+
+  return (
+    <Stack.Navigator initialRouteName="Devices" screenOptions={STACK_OPTIONS}>
+      <Stack.Screen
+        name="DeviceHome"
+        component={DeviceHomeNavigator}
+        options={{ headerShown: false }}
+      />
+      <Stack.Group screenLayout={renderScreenLayout}>
+        <Stack.Screen
+          name="Devices"
+          component={DevicesScreen}
+          options={{ title: t('title', { ns: 'devices' }) }}
+        />
+        <Stack.Screen
+          name="UnsentChanges"
+          component={UnsentChangesScreen}
+          options={{ title: t('sync.unsentTitle') }}
+        />
+        <Stack.Screen
+          name="ListsOverview"
+          component={ListsScreen}
+          options={{ title: t('tabs.Lists', { ns: 'devices' }) }}
+        />
+        <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+      </Stack.Group>
+      <Stack.Group screenLayout={renderScreenLayout} screenOptions={MODAL_OPTIONS}>
+        <Stack.Screen
+          name="AddDevice"
+          component={AddDeviceScreen}
+          options={{ title: t('add', { ns: 'devices' }) }}
+        />
+        <Stack.Screen name="ListEditor" component={ListEditorScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

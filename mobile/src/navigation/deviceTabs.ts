@@ -1,0 +1,19 @@
+import type { DeviceType } from '@alcove/shared/contract/roles';
+import type { Feature } from '@alcove/shared/contract/tiers';
+import type { ComponentType } from 'react';
+import type { IconName } from '../components/Icon';
+import { ListsScreen } from '../screens/lists/ListsScreen';
+import type { DeviceTabName, DeviceTabProps } from './types';
+
+interface DeviceTab {
+  name: DeviceTabName;
+  icon: IconName;
+  component: ComponentType<DeviceTabProps>;
+  /** Opening the tab without this feature also opens the Paywall. */
+  feature?: Feature;
+}
+
+export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
+  frame: [],
+  calendar: [{ name: 'Lists', icon: 'list-outline', component: ListsScreen }],
+};

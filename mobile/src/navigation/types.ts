@@ -1,0 +1,51 @@
+import type { LocalDate } from '@alcove/shared/calendar/dates';
+import type { EventDetails } from '@alcove/shared/contract/events';
+import type { FieldsOf } from '@alcove/shared/contract/resources';
+import type { Feature } from '@alcove/shared/contract/tiers';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type DeviceTabName =
+  'Week' | 'Lists' | 'Chores' | 'Categories' | 'Albums' | 'Videos' | 'Assistant' | 'Settings';
+export type DeviceTabParamList = Record<DeviceTabName, { deviceId: string }>;
+
+export type RootStackParamList = {
+  Devices: undefined;
+  AddDevice: undefined;
+  DeviceHome: { deviceId: string };
+  UnsentChanges: undefined;
+
+  CreateHousehold: undefined;
+  Household: undefined;
+
+  Paywall: { feature?: Feature };
+
+  ListsOverview: undefined;
+  ListDetail: { listId: string };
+  ListEditor: { listId?: string };
+
+  WeekOverview: { deviceId: string; date: LocalDate };
+
+  /** An existing occurrence is found by its id on one of the dates that it covers. */
+  EventEditor:
+    { occurrenceId: string; date: LocalDate } | { draft: Partial<EventDetails>; draftId?: string };
+
+  CalendarSync: undefined;
+
+  ChoresOverview: undefined;
+  ChoreEditor: { choreId: string } | { draft: Partial<FieldsOf<'chore'>>; draftId?: string };
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+export type DeviceTabProps = BottomTabScreenProps<DeviceTabParamList>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging needs an interface
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,55 @@
+import { useRecords } from '@alcove/shared/react/syncHooks';
+import { sortByText } from '@alcove/shared/text/names';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingButton } from '../../components/FloatingButton';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import type { StackScreenProps } from '../../navigation/types';
+import { DeviceCard } from './DeviceCard';
+
+export function DevicesScreen({ navigation }: StackScreenProps<'Devices'>) {
+  const { t } = useTranslation('devices');
+  const devices = sortByText(useRecords('device'), ({ name }) => name);
+  const addDevice = () => navigation.navigate('AddDevice');
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <IconButton
+          icon="people-outline"
+          label={t('household')}
+          onPress={() => navigation.navigate('Household')}
+        />
+      ),
+    });
+  }, [navigation, t]);
+
+  if (devices.length === 0) {
+    return (
+      <EmptyState
+        icon="tablet-landscape-outline"
+        title={t('emptyTitle')}
+        message={t('emptyMessage')}
+      >
+        <Button label={t('add')} onPress={addDevice} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Screen hasFloatingButton>
+        {devices.map((device) => (
+          <DeviceCard
+            key={device.id}
+            device={device}
+            onPress={() => navigation.navigate('DeviceHome', { deviceId: device.id })}
+          />
+        ))}
+      </Screen>
+      <FloatingButton label={t('add')} onPress={addDevice} />
+    </>
+  );
+}

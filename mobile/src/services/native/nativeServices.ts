@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { Linking } from 'react-native';
+import type { AppServices } from '../services';
+import { createCrashReporter } from './crashReporter';
+import { nativeDialogs } from './dialogs';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { openSqliteCopyStorage } from './sqliteCopyStorage';
+
+export function createNativeServices(): AppServices {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+    keyValueStorage: AsyncStorage,
+    copyStorage: openSqliteCopyStorage(),
+    dialogs: nativeDialogs,
+    DateTimePicker: NativeDateTimePicker,
+    crashReporter: createCrashReporter(),
+    openSystemSettings: () => void Linking.openSettings(),
+  };
+}

@@ -1,0 +1,50 @@
+import type { CopyStorage, KeyValueStorage } from '@alcove/shared/sync/storage';
+import { createContext, use, type ComponentType } from 'react';
+
+export type SecureStore = Omit<KeyValueStorage, 'getAllKeys'>;
+
+export interface DialogOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+export interface Dialogs {
+  /** Asks before a destructive action. Resolves to false when cancelled or dismissed. */
+  confirm(options: DialogOptions): Promise<boolean>;
+}
+
+/** The picker is open while mounted. Values are `YYYY-MM-DD` for a date and `HH:mm` for a time. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  onClose: () => void;
+}
+
+export interface CrashReporter {
+  recordError(error: unknown): void;
+  setUserId(userId: string | null): void;
+}
+
+/** What an entry point hands to the app. Only `services/native` imports native-only modules. */
+export interface AppServices {
+  apiUrl: string;
+  secureStore: SecureStore;
+  keyValueStorage: KeyValueStorage;
+  copyStorage: CopyStorage;
+  dialogs: Dialogs;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  crashReporter: CrashReporter;
+  openSystemSettings: () => void;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}
