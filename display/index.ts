@@ -1,0 +1,3 @@
+import { renderWall } from './src/renderWall';
+
+await renderWall({ apiUrl: location.origin, storageName: 'alcove-wall' });

@@ -1,0 +1,8 @@
+import type { SyncClient } from '@alcove/shared/sync/SyncClient';
+import type { QueryClient } from '@tanstack/react-query';
+
+/** Erases everything that a removed wall holds of its household. */
+export async function eraseWallData(client: SyncClient, queryClient: QueryClient): Promise<void> {
+  queryClient.clear();
+  await client.eraseLocalData({ keepQueue: false });
+}
