@@ -1,0 +1,3 @@
+import { buildBrowserApps } from './buildBrowserApps';
+
+await buildBrowserApps();

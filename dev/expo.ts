@@ -1,0 +1,18 @@
+import { execa } from 'execa';
+import { resolveProjectPath } from './paths';
+
+/** Runs the Expo CLI on the phone's browser entry, without contacting Expo's servers. */
+export function runExpo(cliArguments: string[]) {
+  return execa('expo', cliArguments, {
+    cwd: resolveProjectPath('dev/phone'),
+    preferLocal: true,
+    stdin: 'ignore',
+    stderr: 'inherit',
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+      BROWSER: 'none',
+    },
+  });
+}

@@ -1,0 +1,28 @@
+import { openIndexedDbStorage } from '@alcove/display/storage/indexedDbStorage';
+import type { AppServices } from '@alcove/mobile/services/services';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+
+interface BrowserServicesOptions {
+  apiUrl: string;
+  /** Separates the data of the workbench's panes, which share one origin. */
+  storageName: string;
+}
+
+export function createBrowserServices({
+  apiUrl,
+  storageName,
+}: BrowserServicesOptions): AppServices {
+  const { copyStorage, keyValueStorage } = openIndexedDbStorage(storageName);
+  return {
+    apiUrl,
+    secureStore: keyValueStorage,
+    keyValueStorage,
+    copyStorage,
+    dialogs: {
+      confirm: ({ title, message = '' }) => Promise.resolve(confirm(`${title}\n\n${message}`)),
+    },
+    DateTimePicker: BrowserDateTimePicker,
+    crashReporter: { recordError: console.error, setUserId: () => undefined },
+    openSystemSettings: () => alert('A phone opens its system settings here.'),
+  };
+}

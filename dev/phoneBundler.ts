@@ -1,0 +1,29 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { runExpo } from './expo';
+
+const POLL_INTERVAL_MS = 500;
+const PROGRESS_INTERVAL_MS = 2000;
+
+async function fetchWhenListening(url: string): Promise<Response> {
+  for (;;) {
+    const response = await fetch(url).catch(() => undefined);
+    if (response) return response;
+    await sleep(POLL_INTERVAL_MS);
+  }
+}
+
+async function buildFirstBundle(origin: string): Promise<void> {
+  const html = await (await fetchWhenListening(origin)).text();
+  const bundlePath = html.match(/<script src="([^"]+)"/)?.[1] ?? '';
+  await (await fetch(origin + bundlePath)).arrayBuffer();
+}
+
+/** Starts Metro, waits for its first bundle and returns its origin. */
+export async function startPhoneBundler(port: number): Promise<string> {
+  const origin = `http://localhost:${port}`;
+  const bundler = runExpo(['start', '--web', '--localhost', '--port', String(port)]);
+  const progressTimer = setInterval(() => process.stdout.write('.'), PROGRESS_INTERVAL_MS);
+  await Promise.race([bundler, buildFirstBundle(origin)]);
+  clearInterval(progressTimer);
+  return origin;
+}

@@ -1,0 +1,25 @@
+import type { DevServerOptions } from '../server/devServer';
+import type { StandIn } from './standIn';
+
+function mergeServerOptions(standIns: StandIn[]): DevServerOptions {
+  return standIns.reduce<DevServerOptions>(
+    (merged, { serverOptions }) => ({
+      ...merged,
+      ...serverOptions,
+      settings: { ...merged.settings, ...serverOptions.settings },
+    }),
+    {},
+  );
+}
+
+/** Starts the stand-in of every outside service, for the workbench and the browser tests. */
+export async function startStandIns() {
+  const standInsByName = {};
+  const standIns = Object.values<StandIn>(standInsByName);
+  return {
+    ...standInsByName,
+    serverOptions: mergeServerOptions(standIns),
+    controls: standIns.flatMap(({ controls }) => controls),
+    close: () => Promise.all(standIns.map((standIn) => standIn.close())),
+  };
+}

@@ -1,0 +1,8 @@
+import type { MailMessage } from '@alcove/server/services/mail/mailer';
+
+export interface WorkbenchState {
+  apiUrl: string;
+  phoneOrigin: string;
+  inbox: MailMessage[];
+  controls: { label: string; options: readonly string[]; value: string }[];
+}
