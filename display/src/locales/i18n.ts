@@ -1,3 +1,4 @@
+import { PROPOSAL_STRINGS } from '@alcove/shared/assistant/proposalStrings';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import calendar from './en/calendar.json';
@@ -6,7 +7,7 @@ import frame from './en/frame.json';
 import panels from './en/panels.json';
 import voice from './en/voice.json';
 
-const en = { calendar, common, frame, panels, voice };
+const en = { calendar, common, frame, panels, proposals: PROPOSAL_STRINGS, voice };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,3 +1,4 @@
+import { PROPOSAL_STRINGS } from '@alcove/shared/assistant/proposalStrings';
 import albums from './en/albums.json';
 import assistant from './en/assistant.json';
 import auth from './en/auth.json';
@@ -29,6 +30,7 @@ export const ENGLISH_NAMESPACES = {
   events,
   household,
   lists,
+  proposals: PROPOSAL_STRINGS,
   settings,
   uploads,
   videos,
