@@ -1,20 +1,21 @@
-import { fileURLToPath } from 'node:url';
-import { loadConfig } from './src/config';
+import { resolve } from 'node:path';
+import { loadProcessConfig } from './src/processConfig';
 import { createLogger } from './src/logger';
 import { startServer } from './src/server';
 import { createSmtpMailer } from './src/services/mail/mailer';
 
-const config = loadConfig(process.env);
+const config = loadProcessConfig();
 const logger = createLogger(config.LOG_LEVEL);
 
+// `npm start` runs from the repository's root.
 const server = await startServer({
   config,
   logger,
   clock: Date,
   mailer: createSmtpMailer(config),
   purchaseVerifier: null,
-  migrationsDirectory: fileURLToPath(new URL('migrations', import.meta.url)),
-  displayDirectory: fileURLToPath(new URL('../display/dist', import.meta.url)),
+  migrationsDirectory: resolve('server/migrations'),
+  displayDirectory: resolve('display/dist'),
 });
 logger.info({ port: server.port }, 'server listening');
 

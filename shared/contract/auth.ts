@@ -5,7 +5,12 @@ import { USER_ROLES } from './roles';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-const emailSchema = z.string().overwrite(normalizeText).toLowerCase().max(254).check(z.email());
+export const emailSchema = z
+  .string()
+  .overwrite(normalizeText)
+  .toLowerCase()
+  .max(254)
+  .check(z.email());
 
 export const userSchema = z.object({
   id: idSchema,

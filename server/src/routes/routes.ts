@@ -3,6 +3,7 @@ import { createAuthRoutes } from './auth';
 import { createDeviceRoutes } from './devices';
 import { createHealthRoutes } from './health';
 import { createHouseholdRoutes } from './households';
+import { createOpenApiRoute } from './openApi';
 import type { Route } from './route';
 import { createSyncRoutes } from './sync';
 
@@ -16,5 +17,6 @@ const ROUTE_FACTORIES = [
 ];
 
 export function createRoutes(services: Services): Route[] {
-  return ROUTE_FACTORIES.flatMap((createAreaRoutes) => createAreaRoutes(services));
+  const routes = ROUTE_FACTORIES.flatMap((createAreaRoutes) => createAreaRoutes(services));
+  return [...routes, createOpenApiRoute(services, routes)];
 }

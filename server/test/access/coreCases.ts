@@ -14,6 +14,7 @@ import {
 } from '@alcove/shared/contract/devices';
 import { getHealthEndpoint } from '@alcove/shared/contract/health';
 import { createHouseholdEndpoint } from '@alcove/shared/contract/households';
+import { getOpenApiEndpoint } from '@alcove/shared/contract/openApi';
 import { getChangesEndpoint, submitOperationEndpoint } from '@alcove/shared/contract/sync';
 import { sendSignInCode } from '../../src/services/auth/signInCodes';
 import type { AccessCase } from '../support/accessCase';
@@ -26,6 +27,7 @@ const LIST_CREATION = {
 };
 
 export const ACCESS_CASES: AccessCase[] = [
+  { endpoint: getOpenApiEndpoint, expectedStatuses: [200, 200, 200, 200] },
   { endpoint: getHealthEndpoint, expectedStatuses: [200, 200, 200, 200] },
   {
     endpoint: requestSignInCodeEndpoint,
