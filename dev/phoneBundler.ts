@@ -1,16 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { runExpo } from './expo';
+import { fetchWhenListening } from './fetchWhenListening';
 
-const POLL_INTERVAL_MS = 500;
 const PROGRESS_INTERVAL_MS = 2000;
-
-async function fetchWhenListening(url: string): Promise<Response> {
-  for (;;) {
-    const response = await fetch(url).catch(() => undefined);
-    if (response) return response;
-    await sleep(POLL_INTERVAL_MS);
-  }
-}
 
 async function buildFirstBundle(origin: string): Promise<void> {
   const html = await (await fetchWhenListening(origin)).text();

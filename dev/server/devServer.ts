@@ -5,6 +5,7 @@ import type { ServerOptions } from '@alcove/server/services/services';
 import getPort from 'get-port';
 import { resolveProjectPath } from '../paths';
 import { AdjustableClock } from './AdjustableClock';
+import { DEVELOPMENT_SETTINGS } from './developmentSettings';
 import { Inbox } from './Inbox';
 import { localPurchaseVerifier } from './localPurchaseVerifier';
 
@@ -28,9 +29,7 @@ export async function startDevServer({
   const url = `http://127.0.0.1:${port}`;
   const config = loadConfig({
     PUBLIC_URL: url,
-    SECRET_KEY: 'development-only-secret-key-000000',
-    SMTP_URL: 'smtp://127.0.0.1',
-    MAIL_FROM: 'alcove@example.com',
+    ...DEVELOPMENT_SETTINGS,
     LOG_LEVEL: 'error',
     ...settings,
     PORT: port,
