@@ -1,5 +1,10 @@
+import { choreCheckTrigger } from '../chores/choreCheckTrigger';
 import { deviceRemovalTrigger } from '../devices/deviceRemovalTrigger';
 import { memberTrigger } from '../households/memberTrigger';
 import type { RecordTrigger } from './RecordWriter';
 
-export const RECORD_TRIGGERS: readonly RecordTrigger[] = [deviceRemovalTrigger, memberTrigger];
+export const RECORD_TRIGGERS: readonly RecordTrigger[] = [
+  choreCheckTrigger,
+  deviceRemovalTrigger,
+  memberTrigger,
+];
