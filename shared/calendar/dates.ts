@@ -11,6 +11,10 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+const FIRST_EPOCH_MONDAY = '1970-01-05';
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toEpochDay(date: LocalDate): number {
@@ -38,6 +42,19 @@ export function getWeekday(date: LocalDate): number {
 export function getWeekRange(date: LocalDate): DateRange {
   const firstDate = addDays(date, 1 - getWeekday(date));
   return { firstDate, lastDate: addDays(firstDate, DAYS_PER_WEEK - 1) };
+}
+
+/** Numbers weeks consecutively, so that the week after index `n` has index `n + 1`. */
+export function toWeekIndex(date: LocalDate): number {
+  return Math.floor(countDaysBetween(FIRST_EPOCH_MONDAY, date) / DAYS_PER_WEEK);
+}
+
+export function fromWeekIndex(weekIndex: number): DateRange {
+  return getWeekRange(addDays(FIRST_EPOCH_MONDAY, weekIndex * DAYS_PER_WEEK));
+}
+
+export function isDateInRange(date: LocalDate, { firstDate, lastDate }: DateRange): boolean {
+  return firstDate <= date && date <= lastDate;
 }
 
 export function listDates({ firstDate, lastDate }: DateRange): LocalDate[] {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type LocalDate } from './dates';
+import { MINUTE_MS, MINUTES_PER_HOUR, type LocalDate } from './dates';
 
 export interface LocaleSettings {
   /** A BCP 47 tag. */
@@ -12,6 +12,8 @@ const DATE_STYLES = {
   weekdayShort: { weekday: 'short' },
   weekdayLong: { weekday: 'long' },
   day: { day: 'numeric' },
+  monthShort: { month: 'short' },
+  monthShortYear: { month: 'short', year: 'numeric' },
   monthDay: { month: 'short', day: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   short: { weekday: 'short', month: 'short', day: 'numeric' },
@@ -36,6 +38,7 @@ function getHourCycle(uses24HourClock: boolean | undefined) {
 export function createDateFormatter({ locale, uses24HourClock }: LocaleSettings) {
   const hourCycle = getHourCycle(uses24HourClock);
   const formats = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
+  const { hour12 } = getFormat(TIME_STYLES.hour).resolvedOptions();
 
   function getFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
     const format =
@@ -45,11 +48,20 @@ export function createDateFormatter({ locale, uses24HourClock }: LocaleSettings)
     return format;
   }
 
-  return {
-    formatDate: (date: LocalDate, style: keyof typeof DATE_STYLES) =>
-      getFormat(DATE_STYLES[style]).format(Date.parse(date)),
-    /** `minutes` counts from 00:00. */
-    formatTime: (minutes: number, style: keyof typeof TIME_STYLES = 'hourMinute') =>
-      getFormat(TIME_STYLES[style]).format(minutes * MINUTE_MS),
-  };
+  function formatDate(date: LocalDate, style: keyof typeof DATE_STYLES): string {
+    return getFormat(DATE_STYLES[style]).format(Date.parse(date));
+  }
+
+  /** `minutes` counts from 00:00. */
+  function formatTime(minutes: number, style: keyof typeof TIME_STYLES = 'hourMinute'): string {
+    return getFormat(TIME_STYLES[style]).format(minutes * MINUTE_MS);
+  }
+
+  /** Omits ":00" on a 12-hour clock: "3 PM" and "3:30 PM", but "15:00". */
+  function formatShortTime(minutes: number): string {
+    const isWholeHour = minutes % MINUTES_PER_HOUR === 0;
+    return formatTime(minutes, isWholeHour && hour12 ? 'hour' : 'hourMinute');
+  }
+
+  return { formatDate, formatTime, formatShortTime };
 }

@@ -1,11 +1,13 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useMemo, useSyncExternalStore } from 'react';
 import type { DateRange, LocalDate } from '../calendar/dates';
-import { listOccurrences, type Occurrence } from '../calendar/occurrences';
+import { getEventColors, type EventColors } from '../calendar/eventColors';
+import { listOccurrences, type CalendarEvent, type Occurrence } from '../calendar/occurrences';
 import { toLocalDateTime, type LocalDateTime } from '../calendar/timeZones';
 import type { HouseholdCopy } from '../sync/HouseholdCopy';
+import { sortByText } from '../text/names';
 import { useClockSelector, useCurrentMinuteMs } from './clockHooks';
-import { useHousehold, useSyncClient } from './syncHooks';
+import { useHousehold, useRecord, useRecords, useSyncClient } from './syncHooks';
 
 /** Returns the current date in the household's time zone. */
 export function useToday(): LocalDate {
@@ -41,4 +43,15 @@ export function useOccurrences({ firstDate, lastDate }: DateRange): Occurrence[]
     [copy, firstDate, lastDate, timeZone],
   );
   return useSyncExternalStore(copy.subscribe, readOccurrences);
+}
+
+export function useEventColors({ categoryId }: CalendarEvent): EventColors {
+  const color = useRecord('category', categoryId)?.color;
+  return useMemo(() => getEventColors(color), [color]);
+}
+
+/** Returns the members that `event` is for, by name. */
+export function useEventMembers({ memberIds }: CalendarEvent) {
+  const members = useRecords('member').filter(({ id }) => memberIds.includes(id));
+  return sortByText(members, ({ displayName }) => displayName);
 }
