@@ -44,7 +44,10 @@ export function layOutBars(
       lastColumn: Math.min(countDaysBetween(week.firstDate, item.lastDate), DAYS_PER_WEEK - 1),
     }))
     .filter(({ firstColumn, lastColumn }) => firstColumn <= lastColumn)
-    .sort((first, second) => first.firstColumn - second.firstColumn || second.lastColumn - first.lastColumn)
+    .sort(
+      (first, second) =>
+        first.firstColumn - second.firstColumn || second.lastColumn - first.lastColumn,
+    )
     .map((item) => {
       const freeRow = lastColumnByRow.findIndex((lastColumn) => lastColumn < item.firstColumn);
       const row = freeRow < 0 ? lastColumnByRow.length : freeRow;
@@ -60,7 +63,8 @@ export function countBarRows(bars: readonly Bar[]): number {
 function countBarsPerColumn(bars: readonly Bar[]): number[] {
   return Array.from(
     { length: DAYS_PER_WEEK },
-    (_, column) => bars.filter((bar) => bar.firstColumn <= column && column <= bar.lastColumn).length,
+    (_, column) =>
+      bars.filter((bar) => bar.firstColumn <= column && column <= bar.lastColumn).length,
   );
 }
 
@@ -68,7 +72,8 @@ function countBarsPerColumn(bars: readonly Bar[]): number[] {
 export function foldBars(bars: readonly Bar[], rowCount: number) {
   const overflowCounts = countBarsPerColumn(bars.filter(({ row }) => row >= rowCount));
   const isHidden = ({ row, firstColumn, lastColumn }: Bar) =>
-    row >= rowCount - 1 && overflowCounts.slice(firstColumn, lastColumn + 1).some((count) => count > 0);
+    row >= rowCount - 1 &&
+    overflowCounts.slice(firstColumn, lastColumn + 1).some((count) => count > 0);
   return {
     visibleBars: bars.filter((bar) => !isHidden(bar)),
     hiddenCounts: countBarsPerColumn(bars.filter(isHidden)),

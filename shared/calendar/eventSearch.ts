@@ -1,13 +1,22 @@
 import { addDays, type DateRange, type LocalDate } from './dates';
 import { getCoveredDates } from './eventTimes';
-import { compareOccurrences, listOccurrences, type CalendarEvent, type EventSource, type Occurrence } from './occurrences';
+import {
+  compareOccurrences,
+  listOccurrences,
+  type CalendarEvent,
+  type EventSource,
+  type Occurrence,
+} from './occurrences';
 
 /** A series is expanded over growing windows, so that a frequent one costs only the first. */
 const WINDOW_SIZES_IN_DAYS = [7, 62, 366, 3660];
 
 /** Ignores case, accents and the kind of apostrophe. */
 function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/[\u0300-\u036f'‘’]/g, '').toLowerCase();
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'‘’]/g, '')
+    .toLowerCase();
 }
 
 /** Returns the next occurrence of `event`, or its last one when none is left. */

@@ -59,7 +59,7 @@ function expandSeries(
   });
 }
 
-function compareOccurrences(first: Occurrence, second: Occurrence): number {
+export function compareOccurrences(first: Occurrence, second: Occurrence): number {
   return (
     countDaysBetween(second.firstDate, first.firstDate) ||
     Number(second.time.allDay) - Number(first.time.allDay) ||

@@ -2,6 +2,7 @@ import type { Services } from '../services/services';
 import { createAuthRoutes } from './auth';
 import { createDeviceRoutes } from './devices';
 import { createHealthRoutes } from './health';
+import { createHolidayRoutes } from './holidays';
 import { createHouseholdRoutes } from './households';
 import { createOpenApiRoute } from './openApi';
 import type { Route } from './route';
@@ -13,6 +14,7 @@ const ROUTE_FACTORIES = [
   createAuthRoutes,
   createDeviceRoutes,
   createHealthRoutes,
+  createHolidayRoutes,
   createHouseholdRoutes,
 ];
 

@@ -16,6 +16,8 @@ export async function listPublicHolidays(country: string, year: number): Promise
   // A holiday of several days can start in the previous year.
   return [year - 1, year]
     .flatMap((startYear) => calendar.getHolidays(startYear))
-    .flatMap((holiday) => listHolidayDates(holiday).map((date) => ({ date, name: holiday.name, country })))
+    .flatMap((holiday) =>
+      listHolidayDates(holiday).map((date) => ({ date, name: holiday.name, country })),
+    )
     .filter(({ date }) => date.startsWith(String(year)));
 }
