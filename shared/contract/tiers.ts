@@ -38,8 +38,12 @@ export function includesTier(tier: Tier, requiredTier: Tier): boolean {
   return TIERS.indexOf(tier) >= TIERS.indexOf(requiredTier);
 }
 
+export function isSubscriptionActive({ expiresAt }: Subscription, nowMs: number): boolean {
+  return Date.parse(expiresAt) > nowMs;
+}
+
 export function getEffectiveTier({ subscription, defaultTier }: Entitlement, nowMs: number): Tier {
-  const isActive = subscription !== null && Date.parse(subscription.expiresAt) > nowMs;
+  const isActive = subscription !== null && isSubscriptionActive(subscription, nowMs);
   return isActive && includesTier(subscription.tier, defaultTier) ? subscription.tier : defaultTier;
 }
 

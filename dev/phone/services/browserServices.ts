@@ -1,6 +1,8 @@
 import { openIndexedDbStorage } from '@alcove/display/storage/indexedDbStorage';
 import type { AppServices } from '@alcove/mobile/services/services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { createLocalBilling } from './localBilling';
+import { isSwitchEnabled } from './switches';
 
 interface BrowserServicesOptions {
   apiUrl: string;
@@ -22,6 +24,7 @@ export function createBrowserServices({
       confirm: ({ title, message = '' }) => Promise.resolve(confirm(`${title}\n\n${message}`)),
     },
     DateTimePicker: BrowserDateTimePicker,
+    createBilling: (api) => createLocalBilling(api, keyValueStorage, isSwitchEnabled),
     crashReporter: { recordError: console.error, setUserId: () => undefined },
     openSystemSettings: () => alert('A phone opens its system settings here.'),
   };

@@ -5,6 +5,8 @@ import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
 import { ListEditorScreen } from '../screens/lists/ListEditorScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { DeviceNameEditorScreen } from '../screens/settings/DeviceNameEditorScreen';
 import { FirstLoadScreen } from '../screens/sync/FirstLoadScreen';
 import { UnsentChangesScreen } from '../screens/sync/UnsentChangesScreen';
 import { DeviceHomeNavigator } from './DeviceHomeNavigator';
@@ -46,6 +48,12 @@ export function HouseholdNavigator() {
           name="AddDevice"
           component={AddDeviceScreen}
           options={{ title: t('add', { ns: 'devices' }) }}
+        />
+        <Stack.Screen name="DeviceNameEditor" component={DeviceNameEditorScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ title: t('title', { ns: 'billing' }) }}
         />
         <Stack.Screen name="ListEditor" component={ListEditorScreen} />
       </Stack.Group>

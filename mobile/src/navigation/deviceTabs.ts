@@ -3,6 +3,7 @@ import type { Feature } from '@alcove/shared/contract/tiers';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
 import { ListsScreen } from '../screens/lists/ListsScreen';
+import { DeviceSettingsScreen } from '../screens/settings/DeviceSettingsScreen';
 import type { DeviceTabName, DeviceTabProps } from './types';
 
 interface DeviceTab {
@@ -13,7 +14,13 @@ interface DeviceTab {
   feature?: Feature;
 }
 
+const SETTINGS_TAB: DeviceTab = {
+  name: 'Settings',
+  icon: 'settings-outline',
+  component: DeviceSettingsScreen,
+};
+
 export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
-  frame: [],
-  calendar: [{ name: 'Lists', icon: 'list-outline', component: ListsScreen }],
+  frame: [SETTINGS_TAB],
+  calendar: [{ name: 'Lists', icon: 'list-outline', component: ListsScreen }, SETTINGS_TAB],
 };

@@ -13,6 +13,7 @@ export type RootStackParamList = {
   Devices: undefined;
   AddDevice: undefined;
   DeviceHome: { deviceId: string };
+  DeviceNameEditor: { deviceId: string };
   UnsentChanges: undefined;
 
   CreateHousehold: undefined;

@@ -1,5 +1,7 @@
+import type { ApiClient } from '@alcove/shared/api/client';
 import type { CopyStorage, KeyValueStorage } from '@alcove/shared/sync/storage';
 import { createContext, use, type ComponentType } from 'react';
+import type { Billing } from './billing';
 
 export type SecureStore = Omit<KeyValueStorage, 'getAllKeys'>;
 
@@ -37,6 +39,7 @@ export interface AppServices {
   copyStorage: CopyStorage;
   dialogs: Dialogs;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  createBilling: (api: ApiClient) => Billing;
   crashReporter: CrashReporter;
   openSystemSettings: () => void;
 }

@@ -1,5 +1,6 @@
 import type { Services } from '../services/services';
 import { createAuthRoutes } from './auth';
+import { createBillingRoutes } from './billing';
 import { createDeviceRoutes } from './devices';
 import { createHealthRoutes } from './health';
 import { createHolidayRoutes } from './holidays';
@@ -12,6 +13,7 @@ import { createSyncRoutes } from './sync';
 const ROUTE_FACTORIES = [
   createSyncRoutes,
   createAuthRoutes,
+  createBillingRoutes,
   createDeviceRoutes,
   createHealthRoutes,
   createHolidayRoutes,

@@ -13,9 +13,10 @@ export function CurrentPlan({ subscription }: { subscription: Subscription | nul
   const effectiveTier = useTier();
   const nowMs = useCurrentMinuteMs();
 
-  function describeSubscription({ tier, period, trial, expiresAt }: Subscription) {
+  function describeSubscription(latest: Subscription) {
+    const { tier, period, trial, expiresAt } = latest;
     const date = formatDate(toLocalDateTime(Date.parse(expiresAt), timeZone).date, 'withYear');
-    return isSubscriptionActive(subscription, nowMs)
+    return isSubscriptionActive(latest, nowMs)
       ? t(`current.${trial ? 'trial' : period}`, { date })
       : t('current.expired', { tier: t(`common:tiers.${tier}`), date });
   }

@@ -52,9 +52,9 @@ export function PurchaseActions({ plan, subscription }: PurchaseActionsProps) {
 
   const price = t(`priceWithPeriod.${period}`, { price: formatPrice(plan) });
   const isCurrentPlan =
-    isSubscriptionActive(subscription, nowMs) &&
     subscription?.tier === tier &&
-    subscription.period === period;
+    subscription.period === period &&
+    isSubscriptionActive(subscription, nowMs);
   const purchaseLabel =
     trialDayCount > 0
       ? t('startTrial', { tier: t(`common:tiers.${tier}`), count: trialDayCount })

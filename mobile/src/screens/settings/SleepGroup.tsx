@@ -30,7 +30,10 @@ export function SleepGroup({ settings, isReadOnly, onChange }: SettingsGroupProp
   }
 
   return (
-    <FormGroup label={t('groups.sleep')} hint={t(isEmptyInterval ? 'sleep.sameTime' : 'sleep.hint')}>
+    <FormGroup
+      label={t('groups.sleep')}
+      hint={t(isEmptyInterval ? 'sleep.sameTime' : 'sleep.hint')}
+    >
       <SwitchRow
         label={t('sleep.schedule')}
         value={isScheduled}

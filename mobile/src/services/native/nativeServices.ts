@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Linking } from 'react-native';
+import { createServerBilling } from '../billing';
 import type { AppServices } from '../services';
 import { createCrashReporter } from './crashReporter';
 import { nativeDialogs } from './dialogs';
@@ -18,6 +19,7 @@ export function createNativeServices(): AppServices {
     copyStorage: openSqliteCopyStorage(),
     dialogs: nativeDialogs,
     DateTimePicker: NativeDateTimePicker,
+    createBilling: createServerBilling,
     crashReporter: createCrashReporter(),
     openSystemSettings: () => void Linking.openSettings(),
   };
