@@ -1,5 +1,5 @@
+import { sortLists } from '@alcove/shared/lists/sortLists';
 import { useRecords } from '@alcove/shared/react/syncHooks';
-import { sortByText } from '@alcove/shared/text/names';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -19,7 +19,7 @@ const KIND_ICONS = {
 export function ListsScreen() {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
-  const lists = sortByText(useRecords('list'), ({ name }) => name);
+  const lists = sortLists(useRecords('list'));
   const openItems = useRecords('listItem').filter(({ done }) => !done);
   const createList = () => navigation.navigate('ListEditor', {});
 
