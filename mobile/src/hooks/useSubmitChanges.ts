@@ -10,22 +10,31 @@ import { showToast } from '../store/toastStore';
 interface SubmitOptions {
   /** Shows this message with an Undo button once the changes are queued. */
   undoMessage?: string;
+  /** Splits independent changes into operations of this size, when one would be too large. */
+  batchSize?: number;
+}
+
+function splitIntoBatches(changes: readonly Change[], batchSize: number): Change[][] {
+  return Array.from({ length: Math.ceil(changes.length / batchSize) }, (_, index) =>
+    changes.slice(index * batchSize, (index + 1) * batchSize),
+  );
 }
 
 async function submitChanges(
   client: SyncClient,
   changes: readonly Change[],
-  { undoMessage }: SubmitOptions = {},
+  { undoMessage, batchSize }: SubmitOptions = {},
 ): Promise<boolean> {
   const undoChanges = buildUndoChanges(client.copy, changes);
+  const batches = batchSize ? splitIntoBatches(changes, batchSize) : [changes];
   try {
-    await client.submit(changes);
+    await Promise.all(batches.map((batch) => client.submit(batch)));
   } catch (error) {
     showError(error);
     return false;
   }
   if (undoMessage) {
-    const onPress = () => void submitChanges(client, undoChanges);
+    const onPress = () => void submitChanges(client, undoChanges, { batchSize });
     showToast({ message: undoMessage, action: { label: i18n.t('undo'), onPress } });
   }
   return true;

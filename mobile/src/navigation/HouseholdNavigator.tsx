@@ -1,5 +1,7 @@
 import { useIsHouseholdLoaded } from '@alcove/shared/react/syncHooks';
 import { useTranslation } from 'react-i18next';
+import { ChoreEditorScreen } from '../screens/chores/ChoreEditorScreen';
+import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { AddDeviceScreen } from '../screens/devices/AddDeviceScreen';
 import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
@@ -42,6 +44,11 @@ export function HouseholdNavigator() {
           options={{ title: t('tabs.Lists', { ns: 'devices' }) }}
         />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+        <Stack.Screen
+          name="ChoresOverview"
+          component={ChoresScreen}
+          options={{ title: t('tabs.Chores', { ns: 'devices' }) }}
+        />
       </Stack.Group>
       <Stack.Group screenLayout={renderScreenLayout} screenOptions={MODAL_OPTIONS}>
         <Stack.Screen
@@ -56,6 +63,7 @@ export function HouseholdNavigator() {
           options={{ title: t('title', { ns: 'billing' }) }}
         />
         <Stack.Screen name="ListEditor" component={ListEditorScreen} />
+        <Stack.Screen name="ChoreEditor" component={ChoreEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -2,6 +2,7 @@ import type { DeviceType } from '@alcove/shared/contract/roles';
 import type { Feature } from '@alcove/shared/contract/tiers';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
+import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { DeviceSettingsScreen } from '../screens/settings/DeviceSettingsScreen';
 import type { DeviceTabName, DeviceTabProps } from './types';
@@ -22,5 +23,9 @@ const SETTINGS_TAB: DeviceTab = {
 
 export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
   frame: [SETTINGS_TAB],
-  calendar: [{ name: 'Lists', icon: 'list-outline', component: ListsScreen }, SETTINGS_TAB],
+  calendar: [
+    { name: 'Lists', icon: 'list-outline', component: ListsScreen },
+    { name: 'Chores', icon: 'star-outline', component: ChoresScreen, feature: 'chores' },
+    SETTINGS_TAB,
+  ],
 };
