@@ -1,0 +1,28 @@
+import { DAY_MS } from '@alcove/shared/calendar/dates';
+import { and, eq, isNull, lt } from 'drizzle-orm';
+import { media } from '../models/media';
+import { getMediaPrefix } from '../services/media/mediaKeys';
+import type { JobDefinition } from './job';
+
+const ABANDONED_AFTER_MS = 2 * DAY_MS;
+
+/** Deletes the bytes of released media, of deleted households and of abandoned uploads. */
+export const sweepMediaJob: JobDefinition = {
+  // The `short` policy keeps at most one job waiting.
+  queue: { name: 'sweep-media', policy: 'short' },
+  cron: '*/5 * * * *',
+  async run({ database, mediaStore, clock }) {
+    const isIdle = lt(media.updatedAt, new Date(clock.now() - ABANDONED_AFTER_MS));
+    await database
+      .update(media)
+      .set({ householdId: null })
+      .where(and(eq(media.status, 'uploading'), isIdle));
+
+    const isReleased = isNull(media.householdId);
+    for (const { id } of await database.select({ id: media.id }).from(media).where(isReleased)) {
+      // The row goes last, so that an interrupted sweep is repeated.
+      await mediaStore.deletePrefix(getMediaPrefix(id));
+      await database.delete(media).where(and(eq(media.id, id), isReleased));
+    }
+  },
+};

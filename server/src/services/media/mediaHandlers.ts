@@ -1,0 +1,5 @@
+import type { MediaKind } from '@alcove/shared/contract/media';
+import { videoHandler } from '../videos/videoHandler';
+import type { MediaHandler } from './mediaHandler';
+
+export const MEDIA_HANDLERS: Record<MediaKind, MediaHandler> = { video: videoHandler };
