@@ -6,6 +6,7 @@ import { createJobQueue, startJobs } from './jobs/jobQueue';
 import { migrateDatabase, openDatabase } from './services/database/database';
 import { LiveBus } from './services/live/LiveBus';
 import { SocketServer } from './services/live/SocketServer';
+import { createDirectoryMediaStore } from './services/media/directoryMediaStore';
 import type { ServerOptions, Services } from './services/services';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
@@ -31,7 +32,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const liveBus = new LiveBus(config.DATABASE_URL, logger);
   const jobQueue = createJobQueue(database, logger);
-  const services = { ...options, database, liveBus, jobQueue };
+  const mediaStore = createDirectoryMediaStore(config.MEDIA_DIRECTORY);
+  const services = { ...options, database, liveBus, jobQueue, mediaStore };
   await liveBus.connect();
   await startJobs(services);
 

@@ -1,4 +1,4 @@
-const MEGABYTE = 1_000_000;
+export const MEGABYTE = 1_000_000;
 
 /** Maximum lengths in grapheme clusters. */
 export const TEXT_LIMITS = {

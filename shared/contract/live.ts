@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { PlaybackMessage } from './playback';
 
 export const LIVE_SOCKET_PATH = '/live';
 export const HEARTBEAT_INTERVAL_MS = 15_000;
@@ -8,7 +9,8 @@ export const socketCredentialSchema = z.object({ token: z.string() });
 
 /** Server-to-client messages. None is stored or replayed. */
 export type LiveMessage =
-  | { type: 'ready' }
-  | { type: 'heartbeat' }
+  | { type: 'ready'; sentAtMs: number }
+  | { type: 'heartbeat'; sentAtMs: number }
   | { type: 'revision'; revision: number }
-  | { type: 'entitlement' };
+  | { type: 'entitlement' }
+  | PlaybackMessage;

@@ -7,5 +7,9 @@ export interface JobDefinition<Payload extends object = never> {
   /** Enqueues the job on this schedule, once across all processes. */
   cron?: string;
   workOptions?: PgBoss.WorkOptions;
+  /** How many of these jobs one process runs at once. The default is 1. */
+  workerCount?: number;
+  /** Runs when a process starts, before its workers do. */
+  onStart?(services: Services): Promise<void>;
   run(services: Services, payload: Payload): Promise<void>;
 }

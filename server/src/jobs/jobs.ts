@@ -1,4 +1,10 @@
 import { deleteExpiredCodesJob } from './deleteExpiredCodes';
 import type { JobDefinition } from './job';
+import { prepareVideoJob } from './prepareVideo';
+import { sweepMediaJob } from './sweepMedia';
 
-export const JOBS: readonly JobDefinition[] = [deleteExpiredCodesJob];
+export const JOBS: readonly JobDefinition[] = [
+  deleteExpiredCodesJob,
+  prepareVideoJob,
+  sweepMediaJob,
+];

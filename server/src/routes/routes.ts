@@ -5,9 +5,11 @@ import { createDeviceRoutes } from './devices';
 import { createHealthRoutes } from './health';
 import { createHolidayRoutes } from './holidays';
 import { createHouseholdRoutes } from './households';
+import { createMediaRoutes } from './media';
 import { createOpenApiRoute } from './openApi';
 import type { Route } from './route';
 import { createSyncRoutes } from './sync';
+import { createVideoRoutes } from './videos';
 
 // Express matches routes in order, so the busiest come first.
 const ROUTE_FACTORIES = [
@@ -18,6 +20,8 @@ const ROUTE_FACTORIES = [
   createHealthRoutes,
   createHolidayRoutes,
   createHouseholdRoutes,
+  createMediaRoutes,
+  createVideoRoutes,
 ];
 
 export function createRoutes(services: Services): Route[] {

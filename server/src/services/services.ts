@@ -1,10 +1,11 @@
-import type PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import type { WakeableJobQueue } from '../jobs/WakeableJobQueue';
 import type { PurchaseVerifier } from './billing/purchaseVerifier';
 import type { Database } from './database/database';
 import type { LiveBus } from './live/LiveBus';
 import type { Mailer } from './mail/mailer';
+import type { MediaStore } from './media/mediaStore';
 
 /** What an entry point hands to `startServer`. */
 export interface ServerOptions {
@@ -22,5 +23,6 @@ export interface ServerOptions {
 export interface Services extends ServerOptions {
   database: Database;
   liveBus: LiveBus;
-  jobQueue: PgBoss;
+  jobQueue: WakeableJobQueue;
+  mediaStore: MediaStore;
 }

@@ -76,7 +76,7 @@ export class SocketServer {
     socket.on('pong', () => (connection.isAwaitingPong = false));
     try {
       if (caller.role === 'device') await markDeviceOnline(this.services, presence);
-      sendMessage(socket, { type: 'ready' });
+      sendMessage(socket, { type: 'ready', sentAtMs: this.services.clock.now() });
       await closed;
     } finally {
       connections.delete(connection);
@@ -112,7 +112,7 @@ export class SocketServer {
       connection.isAwaitingPong = true;
       connection.socket.ping();
       // Browsers hide ping frames from scripts, so clients also need a message.
-      sendMessage(connection.socket, { type: 'heartbeat' });
+      sendMessage(connection.socket, { type: 'heartbeat', sentAtMs: this.services.clock.now() });
       if (connection.caller.role === 'device') responsiveDeviceIds.push(connection.caller.id);
     }
     this.trackTask(refreshPresence(this.services, responsiveDeviceIds));
