@@ -1,10 +1,10 @@
 import { execa } from 'execa';
 import { resolveProjectPath } from './paths';
 
-/** Runs the Expo CLI on the phone's browser entry, without contacting Expo's servers. */
-export function runExpo(cliArguments: string[]) {
+/** Runs the Expo CLI without contacting Expo's servers. */
+export function runExpo(cliArguments: string[], projectDirectory = 'dev/phone') {
   return execa('expo', cliArguments, {
-    cwd: resolveProjectPath('dev/phone'),
+    cwd: resolveProjectPath(projectDirectory),
     preferLocal: true,
     stdin: 'ignore',
     stderr: 'inherit',
