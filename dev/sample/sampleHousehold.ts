@@ -12,6 +12,7 @@ import {
 } from '../server/accounts';
 import type { Actor } from '../server/actor';
 import type { DevServer } from '../server/devServer';
+import { seedAlbums } from './sampleAlbums';
 import { seedChores } from './sampleChores';
 import type { SampleFamily } from './sampleFamily';
 import { seedLists } from './sampleLists';
@@ -71,4 +72,5 @@ export async function seedSampleHousehold(server: DevServer): Promise<void> {
   await createSampleDevice(server, owner, 'calendar', 'Kitchen');
   await seedLists(family);
   await seedChores(family);
+  await seedAlbums(family);
 }

@@ -9,6 +9,14 @@ export const albumResource = defineResource({
     name: createTextSchema(TEXT_LIMITS.albumName),
     deviceIds: z.array(idSchema).max(MAX_DEVICES_PER_HOUSEHOLD),
   }),
+  serverFields: z.object({
+    photoCount: z.int(),
+    /** The newest photo. */
+    coverPhotoId: idSchema.nullable(),
+    /** Increases whenever a photo is added or deleted. */
+    photoVersion: z.int(),
+  }),
+  initializeServerFields: () => ({ photoCount: 0, coverPhotoId: null, photoVersion: 0 }),
   permissions: MEMBER_PERMISSIONS,
   feature: 'albums',
   deviceTypes: ['frame'],

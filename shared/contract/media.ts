@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { defineEndpoint } from './endpoint';
 import { ApiError } from './errors';
-import { MAX_VIDEO_BYTES, MEGABYTE } from './limits';
+import { MAX_PHOTO_BYTES, MAX_VIDEO_BYTES, MEGABYTE } from './limits';
 import { idSchema } from './primitives';
 import { HOUSEHOLD_ROLES, MEMBER_ROLES } from './roles';
 import { MAX_DEVICES_PER_HOUSEHOLD, type Feature } from './tiers';
 
 export const MEDIA_KINDS = {
+  photo: { feature: 'albums', maxBytes: MAX_PHOTO_BYTES },
   video: { feature: 'videos', maxBytes: MAX_VIDEO_BYTES },
 } as const satisfies Record<string, { feature: Feature; maxBytes: number }>;
 export type MediaKind = keyof typeof MEDIA_KINDS;

@@ -7,6 +7,7 @@ import { deviceResource, deviceSettingsResource } from './devices';
 import { eventResource, skippedOccurrenceResource } from './events';
 import { householdResource, memberResource } from './households';
 import { listItemResource, listResource } from './lists';
+import { photoCaptionResource } from './photos';
 import type { ResourceDefinition } from './resource';
 import { videoResource } from './videos';
 
@@ -23,6 +24,7 @@ const RESOURCES = {
   chore: choreResource,
   choreCheck: choreCheckResource,
   album: albumResource,
+  photoCaption: photoCaptionResource,
   video: videoResource,
   calendarConnection: calendarConnectionResource,
 };

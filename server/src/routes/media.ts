@@ -29,12 +29,12 @@ export function createMediaRoutes(services: Services): Route[] {
         await checkGrant(services, params, query.grant);
       } else {
         const caller = await authorizeRequest(services, { roles: HOUSEHOLD_ROLES }, request);
-        await checkMediaAccess(services, caller as HouseholdCaller, params.id);
+        await checkMediaAccess(services, caller as HouseholdCaller, params);
       }
       await sendMediaFile(mediaStore, params, request, response);
     }),
     defineRoute(createMediaLinkEndpoint, async ({ caller, params }) => {
-      await checkMediaAccess(services, caller, params.id);
+      await checkMediaAccess(services, caller, params);
       return { url: createSignedPath(services, caller, params) };
     }),
   ];

@@ -7,6 +7,7 @@ import { createHolidayRoutes } from './holidays';
 import { createHouseholdRoutes } from './households';
 import { createMediaRoutes } from './media';
 import { createOpenApiRoute } from './openApi';
+import { createPhotoRoutes } from './photos';
 import type { Route } from './route';
 import { createSyncRoutes } from './sync';
 import { createVideoRoutes } from './videos';
@@ -21,6 +22,7 @@ const ROUTE_FACTORIES = [
   createHolidayRoutes,
   createHouseholdRoutes,
   createMediaRoutes,
+  createPhotoRoutes,
   createVideoRoutes,
 ];
 

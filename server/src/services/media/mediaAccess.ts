@@ -22,11 +22,12 @@ async function getReadyMedia({ database }: Services, householdId: string, mediaI
 export async function checkMediaAccess(
   services: Services,
   caller: HouseholdCaller,
-  mediaId: string,
+  { id: mediaId, fileName }: MediaFile,
 ): Promise<void> {
   const upload = await getReadyMedia(services, caller.householdId, mediaId);
   if (caller.role !== 'device') return;
-  const isShown = await MEDIA_HANDLERS[upload.kind].isShownOnDevice(services, upload, caller.id);
+  const handler = MEDIA_HANDLERS[upload.kind];
+  const isShown = await handler.isShownOnDevice(services, upload, caller.id, fileName);
   if (!isShown) throw createNotFoundError('media', mediaId);
 }
 

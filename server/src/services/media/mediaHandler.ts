@@ -15,5 +15,10 @@ export interface MediaHandler {
    * retries before that commit. Throwing a 4xx refuses the upload and discards its parts.
    */
   acceptUpload(services: Services, upload: HouseholdMedia, targetIds: string[]): Promise<void>;
-  isShownOnDevice(services: Services, upload: HouseholdMedia, deviceId: string): Promise<boolean>;
+  isShownOnDevice(
+    services: Services,
+    upload: HouseholdMedia,
+    deviceId: string,
+    fileName: string,
+  ): Promise<boolean>;
 }
