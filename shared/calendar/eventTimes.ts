@@ -31,11 +31,14 @@ export function moveTimeToDate(time: EventTime, date: LocalDate, timeZone: strin
     };
   }
   const start = toLocalDateTime(Date.parse(time.start), timeZone);
+  // The wall-clock time alone cannot identify the second pass through a repeated hour.
+  if (start.date === date) return time;
   const end = toLocalDateTime(Date.parse(time.end), timeZone);
   const endDate = addDays(date, countDaysBetween(start.date, end.date));
   const startMs = toInstantMs({ date, minutes: start.minutes }, timeZone);
   const endMs = toInstantMs({ date: endDate, minutes: end.minutes }, timeZone);
-  // A start in a skipped hour moves forward and can reach the end; the duration is kept instead.
+  // A start in a skipped hour moves forward, which must not shorten the event.
+  const keepsEnd = endMs > startMs && toLocalDateTime(startMs, timeZone).minutes === start.minutes;
   const durationMs = Date.parse(time.end) - Date.parse(time.start);
-  return createTimedEventTime(startMs, endMs > startMs ? endMs : startMs + durationMs);
+  return createTimedEventTime(startMs, keepsEnd ? endMs : startMs + durationMs);
 }

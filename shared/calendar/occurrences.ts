@@ -2,7 +2,7 @@ import type { EventTime, Repeat } from '../contract/events';
 import type { RecordOf } from '../contract/resources';
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from './dates';
 import { getCoveredDates, moveTimeToDate } from './eventTimes';
-import { listRepeatDates } from './repeats';
+import { listRepeatDates, translateDate } from './repeats';
 
 export type CalendarEvent = RecordOf<'event'>;
 
@@ -51,9 +51,11 @@ function expandSeries(
     firstDate: earliestStart,
     lastDate: range.lastDate,
   });
-  return startDates.map((originalDate) => {
+  const originalStartDate = event.originalDate ?? first.firstDate;
+  return startDates.map((date) => {
+    const originalDate = translateDate(repeat, first.firstDate, originalStartDate, date);
     const series = { id: getSeriesId(event), originalDate };
-    const time = moveTimeToDate(event.time, originalDate, timeZone);
+    const time = moveTimeToDate(event.time, date, timeZone);
     const id = getOccurrenceId(series.id, originalDate);
     return { id, event, time, series, ...getCoveredDates(time, timeZone) };
   });
@@ -88,4 +90,15 @@ export function listOccurrences(
     .filter(({ firstDate, lastDate }) => firstDate <= range.lastDate && lastDate >= range.firstDate)
     .filter(({ id }) => !source.has('skippedOccurrence', id))
     .sort(compareOccurrences);
+}
+
+/** `date` is any of the dates that the occurrence covers. */
+export function findOccurrence(
+  source: EventSource,
+  id: string,
+  date: LocalDate,
+  timeZone: string,
+): Occurrence | undefined {
+  const occurrences = listOccurrences(source, { firstDate: date, lastDate: date }, timeZone);
+  return occurrences.find((occurrence) => occurrence.id === id);
 }

@@ -24,11 +24,15 @@ export const eventTimeSchema = z
   );
 export type EventTime = z.infer<typeof eventTimeSchema>;
 
+export const MAX_REPEAT_INTERVAL = 99;
+
 export const repeatSchema = z.object({
   frequency: z.enum(['daily', 'weekly', 'monthly', 'yearly']),
-  interval: z.int().min(1).max(99).default(1),
+  interval: z.int().min(1).max(MAX_REPEAT_INTERVAL).default(1),
   /** Weekly repeats only. Empty means the weekday of the start. */
   weekdays: weekdaysSchema.default([]),
+  /** The first date on which an occurrence may start, when that is after the event's start. */
+  from: dateSchema.optional(),
   /** The last date on which an occurrence may start. */
   until: dateSchema.nullable().default(null),
 });
@@ -51,7 +55,8 @@ export type EventDetails = z.infer<typeof eventDetailsSchema>;
 
 /**
  * A single event or a series. With `seriesId` set, it is a part of that series: without `repeat`,
- * the changed occurrence of `originalDate`; with `repeat`, a segment split off at `originalDate`.
+ * the changed occurrence of `originalDate`; with `repeat`, a segment that a split created. On a
+ * repeating event, `originalDate` is the date that its start had before it moved to another day.
  */
 export const eventResource = defineResource({
   fields: eventDetailsSchema.extend({

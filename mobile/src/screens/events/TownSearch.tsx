@@ -1,0 +1,60 @@
+import type { Place } from '@alcove/shared/contract/places';
+import { useHousehold } from '@alcove/shared/react/syncHooks';
+import { buildUpdateChanges } from '@alcove/shared/sync/updates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../api/describeError';
+import { LabelledInput } from '../../components/LabelledInput';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useSubmitChanges } from '../../hooks/useSubmitChanges';
+import { PlaceSuggestions } from './PlaceSuggestions';
+import { usePlaceSearch } from './usePlaceSearch';
+
+interface TownSearchProps {
+  /** Whether the selected town is, by default, also saved as the household's home town. */
+  suggestsHomeTown: boolean;
+  onSelect: (place: Place) => void;
+}
+
+export function TownSearch({ suggestsHomeTown, onSelect }: TownSearchProps) {
+  const { t } = useTranslation('weather');
+  const household = useHousehold();
+  const submitChanges = useSubmitChanges();
+  const [text, setText] = useState('');
+  const [isHomeTown, setIsHomeTown] = useState(suggestsHomeTown);
+  const { data, error, isPlaceholderData } = usePlaceSearch(text);
+  const hasNoResults = data?.suggestions.length === 0 && !isPlaceholderData;
+
+  function selectTown(place: Place) {
+    if (isHomeTown) {
+      void submitChanges(buildUpdateChanges('household', household, { homePlace: place }));
+    }
+    onSelect(place);
+  }
+
+  function getErrorMessage() {
+    if (error) return describeError(error);
+    return hasNoResults ? t('noTowns') : undefined;
+  }
+
+  return (
+    <>
+      <SwitchRow label={t('useAsHomeTown')} value={isHomeTown} onChange={setIsHomeTown} />
+      <LabelledInput
+        label={t('town')}
+        placeholder={t('townPlaceholder')}
+        errorMessage={getErrorMessage()}
+        value={text}
+        onChangeText={setText}
+        autoFocus
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      <PlaceSuggestions
+        suggestions={data?.suggestions ?? []}
+        onSelect={({ place }) => selectTown(place)}
+      />
+    </>
+  );
+}
