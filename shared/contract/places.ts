@@ -12,6 +12,8 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+export const MAX_PLACE_SUGGESTIONS = 4;
+
 export const searchPlacesEndpoint = defineEndpoint({
   summary: 'Find the town that a location names, and the towns that its last words could begin.',
   method: 'get',

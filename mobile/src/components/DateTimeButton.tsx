@@ -1,4 +1,5 @@
 import { parseTimeOfDay } from '@alcove/shared/calendar/timeZones';
+import { useToday } from '@alcove/shared/react/calendarHooks';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { formatDate, formatTime } from '../locales/formatting';
@@ -17,7 +18,9 @@ export function DateTimeButton({ disabled, isInvalid, ...pickerProps }: DateTime
   const { DateTimePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   const { mode, label, value } = pickerProps;
-  const text = mode === 'date' ? formatDate(value, 'short') : formatTime(parseTimeOfDay(value));
+  const currentYear = useToday().slice(0, 4);
+  const dateStyle = value.startsWith(currentYear) ? 'short' : 'withYear';
+  const text = mode === 'date' ? formatDate(value, dateStyle) : formatTime(parseTimeOfDay(value));
 
   function openPicker() {
     Keyboard.dismiss();

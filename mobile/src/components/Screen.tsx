@@ -7,6 +7,8 @@ import { sizes, spacing } from '../theme';
 interface ScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   children: ReactNode;
   hasFloatingButton?: boolean;
+  /** The space to keep between the focused field and the keyboard. */
+  bottomOffset?: number;
 }
 
 /** A padded, scrolling page that keeps the focused field above the keyboard. */

@@ -1,9 +1,11 @@
 import { useIsHouseholdLoaded } from '@alcove/shared/react/syncHooks';
 import { useTranslation } from 'react-i18next';
+import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
 import { ChoreEditorScreen } from '../screens/chores/ChoreEditorScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { AddDeviceScreen } from '../screens/devices/AddDeviceScreen';
 import { DevicesScreen } from '../screens/devices/DevicesScreen';
+import { EventEditorScreen } from '../screens/events/EventEditorScreen';
 import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
 import { ListEditorScreen } from '../screens/lists/ListEditorScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -62,6 +64,12 @@ export function HouseholdNavigator() {
           component={PaywallScreen}
           options={{ title: t('title', { ns: 'billing' }) }}
         />
+        <Stack.Screen
+          name="EventEditor"
+          component={EventEditorScreen}
+          options={{ title: t('details', { ns: 'events' }) }}
+        />
+        <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
         <Stack.Screen name="ListEditor" component={ListEditorScreen} />
         <Stack.Screen name="ChoreEditor" component={ChoreEditorScreen} />
       </Stack.Group>

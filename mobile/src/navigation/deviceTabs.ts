@@ -2,6 +2,7 @@ import type { DeviceType } from '@alcove/shared/contract/roles';
 import type { Feature } from '@alcove/shared/contract/tiers';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { DeviceSettingsScreen } from '../screens/settings/DeviceSettingsScreen';
@@ -26,6 +27,7 @@ export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
   calendar: [
     { name: 'Lists', icon: 'list-outline', component: ListsScreen },
     { name: 'Chores', icon: 'star-outline', component: ChoresScreen, feature: 'chores' },
+    { name: 'Categories', icon: 'color-palette-outline', component: CategoriesScreen },
     SETTINGS_TAB,
   ],
 };

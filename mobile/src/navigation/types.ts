@@ -30,6 +30,7 @@ export type RootStackParamList = {
   /** An existing occurrence is found by its id on one of the dates that it covers. */
   EventEditor:
     { occurrenceId: string; date: LocalDate } | { draft: Partial<EventDetails>; draftId?: string };
+  CategoryEditor: { categoryId?: string; draftId?: string };
 
   CalendarSync: undefined;
 

@@ -1,6 +1,7 @@
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
 import { getChangedFields } from '@alcove/shared/contract/changedFields';
 import type { EventDetails } from '@alcove/shared/contract/events';
+import { MAX_PLACE_SUGGESTIONS } from '@alcove/shared/contract/places';
 import { useHousehold, useSyncClient } from '@alcove/shared/react/syncHooks';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
@@ -12,6 +13,7 @@ import { TextField } from '../../components/TextField';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useEditorScreen } from '../../hooks/useEditorScreen';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
+import { sizes } from '../../theme';
 import { CategorySection } from './CategorySection';
 import { createEventFormSchema } from './eventFormSchema';
 import { LocationSection } from './LocationSection';
@@ -19,6 +21,9 @@ import { MemberSection } from './MemberSection';
 import { RepeatSection } from './RepeatSection';
 import { TimeSection } from './TimeSection';
 import { useOccurrenceActions } from './useOccurrenceActions';
+
+/** Keeps the place suggestions under a focused field clear of the keyboard. */
+const SUGGESTIONS_HEIGHT = MAX_PLACE_SUGGESTIONS * sizes.row;
 
 export interface EventFormProps {
   initialDetails: EventDetails;
@@ -73,7 +78,7 @@ export function EventForm({ initialDetails, occurrence, draftId }: EventFormProp
   }
 
   return (
-    <Screen>
+    <Screen bottomOffset={SUGGESTIONS_HEIGHT}>
       <FormGroup>
         <TextField
           control={control}
