@@ -8,9 +8,10 @@ const ABANDONED_AFTER_MS = 2 * DAY_MS;
 
 /** Deletes the bytes of released media, of deleted households and of abandoned uploads. */
 export const sweepMediaJob: JobDefinition = {
-  // The `short` policy keeps at most one job waiting.
-  queue: { name: 'sweep-media', policy: 'short' },
+  queue: { name: 'sweep-media' },
   cron: '*/5 * * * *',
+  // Each deletion enqueues a job, and the first of a batch does the work of all.
+  workOptions: { batchSize: 100 },
   async run({ database, mediaStore, clock }) {
     const isIdle = lt(media.updatedAt, new Date(clock.now() - ABANDONED_AFTER_MS));
     await database

@@ -1,0 +1,37 @@
+import { File } from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode as RepresentationMode,
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+import type { Gallery, PickedFile } from '../gallery';
+
+const PICKER_OPTIONS = {
+  // iOS hands over JPEG instead of HEIC.
+  photo: { mediaTypes: 'images', preferredAssetRepresentationMode: RepresentationMode.Compatible },
+  // iOS would otherwise transcode HEVC on the phone, into a larger file.
+  video: { mediaTypes: 'videos', preferredAssetRepresentationMode: RepresentationMode.Current },
+} satisfies Record<string, ImagePickerOptions>;
+
+function toPickedFile({ uri, fileName, duration: durationMs }: ImagePickerAsset): PickedFile {
+  // The asset's `fileSize` can be missing, or describe the original of a converted file.
+  const file = new File(uri);
+  const durationSec = durationMs ? durationMs / 1000 : null;
+  return { uri, name: fileName ?? file.name, sizeBytes: file.size, durationSec };
+}
+
+export const nativeGallery: Gallery = {
+  async pickFiles(kind) {
+    const { granted } = await requestMediaLibraryPermissionsAsync();
+    if (!granted) return 'denied';
+    const { assets } = await launchImageLibraryAsync({
+      ...PICKER_OPTIONS[kind],
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      shouldDownloadFromNetwork: true,
+    });
+    return assets?.map(toPickedFile) ?? [];
+  },
+};
