@@ -24,6 +24,14 @@ const config: ExpoConfig = {
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
+    'expo-video',
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Alcove sends the photos and videos that you choose to your frame.',
+        cameraPermission: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

@@ -1,6 +1,8 @@
 import { openIndexedDbStorage } from '@alcove/display/storage/indexedDbStorage';
 import type { AppServices } from '@alcove/mobile/services/services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserGallery } from './browserGallery';
+import { createBrowserUploadFiles } from './browserUploadFiles';
 import { createLocalBilling } from './localBilling';
 import { isSwitchEnabled } from './switches';
 
@@ -26,6 +28,8 @@ export function createBrowserServices({
     DateTimePicker: BrowserDateTimePicker,
     createBilling: (api) => createLocalBilling(api, keyValueStorage, isSwitchEnabled),
     crashReporter: { recordError: console.error, setUserId: () => undefined },
+    gallery: browserGallery,
+    uploadFiles: createBrowserUploadFiles(storageName),
     openSystemSettings: () => alert('A phone opens its system settings here.'),
   };
 }

@@ -5,6 +5,7 @@ import { ApiProvider } from '../api/ApiProvider';
 import { SyncProvider } from '../api/SyncProvider';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { useSessionStore } from '../store/sessionStore';
+import { UploadProvider } from '../uploads/UploadProvider';
 import { HouseholdNavigator } from './HouseholdNavigator';
 import { navigationRef } from './navigationRef';
 import { OnboardingNavigator } from './OnboardingNavigator';
@@ -15,7 +16,9 @@ function SignedInNavigator({ user }: { user: User }) {
     <NavigationContainer ref={navigationRef} theme={NAVIGATION_THEME}>
       {user.householdId ? (
         <SyncProvider householdId={user.householdId} userId={user.id}>
-          <HouseholdNavigator />
+          <UploadProvider>
+            <HouseholdNavigator />
+          </UploadProvider>
         </SyncProvider>
       ) : (
         <OnboardingNavigator />

@@ -2,6 +2,8 @@ import type { ApiClient } from '@alcove/shared/api/client';
 import type { CopyStorage, KeyValueStorage } from '@alcove/shared/sync/storage';
 import { createContext, use, type ComponentType } from 'react';
 import type { Billing } from './billing';
+import type { Gallery } from './gallery';
+import type { UploadFiles } from './uploadFiles';
 
 export type SecureStore = Omit<KeyValueStorage, 'getAllKeys'>;
 
@@ -41,6 +43,8 @@ export interface AppServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   createBilling: (api: ApiClient) => Billing;
   crashReporter: CrashReporter;
+  gallery: Gallery;
+  uploadFiles: UploadFiles;
   openSystemSettings: () => void;
 }
 

@@ -6,6 +6,8 @@ import type { AppServices } from '../services';
 import { createCrashReporter } from './crashReporter';
 import { nativeDialogs } from './dialogs';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeGallery } from './nativeGallery';
+import { nativeUploadFiles } from './nativeUploadFiles';
 import { openSqliteCopyStorage } from './sqliteCopyStorage';
 
 export function createNativeServices(): AppServices {
@@ -21,6 +23,8 @@ export function createNativeServices(): AppServices {
     DateTimePicker: NativeDateTimePicker,
     createBilling: createServerBilling,
     crashReporter: createCrashReporter(),
+    gallery: nativeGallery,
+    uploadFiles: nativeUploadFiles,
     openSystemSettings: () => void Linking.openSettings(),
   };
 }
