@@ -1,7 +1,59 @@
-import { useLocalNow } from '@alcove/shared/react/calendarHooks';
-import { CenteredPage } from '../components/CenteredPage';
-import { formatTime } from '../locales/formatting';
+import { useSyncClient } from '@alcove/shared/react/syncHooks';
+import { useEffect, useState } from 'react';
+import { useIsAsleep } from '../device/overrideStore';
+import { useServices } from '../services';
+import { MediaCache } from './cache/MediaCache';
+import { MediaCacheContext } from './cache/mediaCacheHooks';
+import { resetFrame, useFrameStore } from './frameStore';
+import { PausedBadge } from './PausedBadge';
+import { createPlaybackReporter } from './playback/playbackReporter';
+import { subscribeToRemoteCommands } from './playback/remoteCommands';
+import { RequestedVideo } from './playback/RequestedVideo';
+import { useAssignedSlides, useSlideLoop } from './slideHooks';
+import { Slideshow } from './Slideshow';
+import { useVideoArrivals } from './useVideoArrivals';
+
+function FrameContent() {
+  const client = useSyncClient();
+  const request = useFrameStore((state) => state.request);
+  const isPaused = useFrameStore((state) => state.isPaused);
+  const isSlideshowRunning = !useIsAsleep() && !isPaused && !request;
+  const [sendReport] = useState(() => createPlaybackReporter(client.api));
+
+  const assignedSlides = useAssignedSlides();
+  useSlideLoop(assignedSlides);
+  useVideoArrivals(assignedSlides, isSlideshowRunning);
+  useEffect(() => subscribeToRemoteCommands(client), [client]);
+
+  return (
+    <>
+      <div hidden={request !== null}>
+        <Slideshow isRunning={isSlideshowRunning} />
+        {isPaused && <PausedBadge />}
+      </div>
+      {request && (
+        <RequestedVideo key={request.sequence} videoId={request.videoId} sendReport={sendReport} />
+      )}
+    </>
+  );
+}
 
 export function FrameScreen() {
-  return <CenteredPage title={formatTime(useLocalNow().minutes)} />;
+  const { api } = useSyncClient();
+  const { storageName } = useServices();
+  const [cache] = useState(() => new MediaCache(api, storageName));
+
+  useEffect(
+    () => () => {
+      cache.stop();
+      resetFrame();
+    },
+    [cache],
+  );
+
+  return (
+    <MediaCacheContext value={cache}>
+      <FrameContent />
+    </MediaCacheContext>
+  );
 }

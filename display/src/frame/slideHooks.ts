@@ -1,0 +1,40 @@
+import { useRecords, useSyncClient, useSyncStatus } from '@alcove/shared/react/syncHooks';
+import { useEffect, useMemo } from 'react';
+import { useDeliveries, useMediaCache } from './cache/mediaCacheHooks';
+import { setSlides, useFrameStore } from './frameStore';
+import { createVideoSlide, getSlideDelivery, sortNewestFirst, type Slide } from './slides';
+
+/** Returns everything that was sent to this frame, newest first. */
+export function useAssignedSlides(): Slide[] {
+  const { actorId } = useSyncClient();
+  const videos = useRecords('video');
+  return useMemo(() => {
+    const ownVideos = videos.filter(
+      ({ deviceId, status }) => deviceId === actorId && status === 'ready',
+    );
+    return sortNewestFirst(ownVideos.map(createVideoSlide));
+  }, [actorId, videos]);
+}
+
+/** Caches `assignedSlides`, and keeps the loop equal to those of them that can be shown now. */
+export function useSlideLoop(assignedSlides: Slide[]): void {
+  const cache = useMediaCache();
+  const deliveries = useDeliveries();
+  const isOffline = useSyncStatus((status) => status.isOffline);
+  const skippedSlideIds = useFrameStore((state) => state.skippedSlideIds);
+
+  // `isOffline` is a dependency so that downloads resume as soon as the connection does.
+  useEffect(() => {
+    cache.setFiles(assignedSlides.flatMap(({ files }) => files));
+  }, [cache, assignedSlides, isOffline]);
+
+  useEffect(() => {
+    const isAvailable = (slide: Slide) => {
+      const delivery = getSlideDelivery(slide, deliveries);
+      return delivery === 'cached' || (delivery === 'streamed' && !isOffline);
+    };
+    setSlides(
+      assignedSlides.filter((slide) => isAvailable(slide) && !skippedSlideIds.includes(slide.id)),
+    );
+  }, [assignedSlides, deliveries, isOffline, skippedSlideIds]);
+}

@@ -1,0 +1,37 @@
+import { MEGABYTE } from '@alcove/shared/contract/limits';
+import { getMediaPath } from '@alcove/shared/contract/media';
+import type { RecordOf } from '@alcove/shared/contract/resources';
+import { POSTER_FILE_NAME, VIDEO_FILE_NAME } from '@alcove/shared/contract/videos';
+import type { Deliveries } from './cache/MediaCache';
+import type { SizedFile } from './cache/selectCachedFiles';
+
+const ESTIMATED_POSTER_BYTES = MEGABYTE / 10;
+
+interface SlideBase {
+  id: string;
+  createdAt: string;
+  /** What to cache. The slide joins the loop once the first file is available. */
+  files: [SizedFile, ...SizedFile[]];
+}
+
+export type Slide = SlideBase & { kind: 'video'; video: RecordOf<'video'> };
+
+export function createVideoSlide(video: RecordOf<'video'>): Slide {
+  const { id, mediaId, createdAt, sizeBytes } = video;
+  const files: Slide['files'] = [
+    { id: mediaId, fileName: VIDEO_FILE_NAME, sizeBytes },
+    { id: mediaId, fileName: POSTER_FILE_NAME, sizeBytes: ESTIMATED_POSTER_BYTES },
+  ];
+  return { kind: 'video', id, createdAt, files, video };
+}
+
+export function sortNewestFirst(slides: readonly Slide[]): Slide[] {
+  return slides.toSorted(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}
+
+/** Returns undefined while the slide is still downloading. */
+export function getSlideDelivery({ files }: Slide, deliveries: Deliveries) {
+  return deliveries.get(getMediaPath(files[0]));
+}
