@@ -6,6 +6,7 @@ import pLimit from 'p-limit';
 import { commitUpload } from '../media/commitUpload';
 import type { HouseholdMedia, MediaHandler } from '../media/mediaHandler';
 import { getFileKey, getPartPrefix } from '../media/mediaKeys';
+import { findMedia } from '../media/mediaRows';
 import type { MediaStore } from '../media/mediaStore';
 import { readUpload } from '../media/uploadParts';
 import { readRecord } from '../records/readRecords';
@@ -40,12 +41,17 @@ export const photoHandler: MediaHandler = {
   },
 
   async acceptUpload(services, upload, [albumId = '']) {
-    const { mediaStore } = services;
+    const { database, mediaStore } = services;
     const { id, uploadedBy, updatedAt: createdAt } = upload;
-    const originalFileName = await limitConcurrency(() => storePhotoFiles(mediaStore, upload));
-    await commitUpload(services, upload, 'ready', (writer) =>
-      insertPhoto(writer, { id, albumId, originalFileName, uploadedBy, createdAt }),
-    );
+    try {
+      const originalFileName = await limitConcurrency(() => storePhotoFiles(mediaStore, upload));
+      await commitUpload(services, upload, 'ready', (writer) =>
+        insertPhoto(writer, { id, albumId, originalFileName, uploadedBy, createdAt }),
+      );
+    } catch (error) {
+      // A concurrent retry that commits first deletes the parts that this request was to read.
+      if ((await findMedia(database, id))?.status === 'uploading') throw error;
+    }
     await mediaStore.deletePrefix(getPartPrefix(id));
   },
 
