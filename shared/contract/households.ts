@@ -3,11 +3,11 @@ import { userSchema } from './auth';
 import { defineEndpoint } from './endpoint';
 import { TEXT_LIMITS } from './limits';
 import { placeSchema } from './places';
-import { createTextSchema, timeZoneSchema } from './primitives';
+import { createTextSchema, idParamsSchema, idSchema, timeZoneSchema } from './primitives';
 import { ALL_PERMISSIONS, defineResource } from './resource';
-import { DEVICE_TYPES } from './roles';
+import { DEVICE_TYPES, OWNER_ROLES, USER_ROLES } from './roles';
 
-export const displayNameSchema = createTextSchema(TEXT_LIMITS.displayName);
+const displayNameSchema = createTextSchema(TEXT_LIMITS.displayName);
 
 /** One record, whose id is the household's id. */
 export const householdResource = defineResource({
@@ -43,4 +43,36 @@ export const createHouseholdEndpoint = defineEndpoint({
   roles: ['userWithoutHousehold'],
   body: householdResource.fields.extend({ displayName: displayNameSchema }),
   response: userSchema,
+});
+
+export const deleteHouseholdEndpoint = defineEndpoint({
+  summary: 'Delete the household with all of its data. Its members keep their accounts.',
+  method: 'delete',
+  path: '/households/:id',
+  roles: OWNER_ROLES,
+  params: idParamsSchema,
+});
+
+export const transferOwnershipEndpoint = defineEndpoint({
+  summary: 'Make a member the owner. The caller becomes a member.',
+  method: 'put',
+  path: '/households/:id/owner',
+  roles: OWNER_ROLES,
+  params: idParamsSchema,
+  body: z.object({ memberId: idSchema }),
+});
+
+export const leaveHouseholdEndpoint = defineEndpoint({
+  summary: 'Leave the household.',
+  method: 'delete',
+  path: '/households/:id/membership',
+  roles: ['member'],
+  params: idParamsSchema,
+});
+
+export const deleteAccountEndpoint = defineEndpoint({
+  summary: "Delete the caller's account, and their household if no other user is in it.",
+  method: 'delete',
+  path: '/account',
+  roles: USER_ROLES,
 });

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { ArchMark } from '../../components/ArchMark';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useInviteStore } from '../../store/inviteStore';
 import { colors, spacing } from '../../theme';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -15,6 +16,7 @@ export function SignInScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
+  const isInvited = useInviteStore(({ token }) => token !== null);
 
   function handleCodeSent(recipient: string) {
     setEmail(recipient);
@@ -31,7 +33,7 @@ export function SignInScreen() {
               {t('common:appName')}
             </Text>
             <Text color="onAccent" centered>
-              {isCodeSent ? t('codeSent', { email }) : t('tagline')}
+              {isCodeSent ? t('codeSent', { email }) : t(isInvited ? 'invited' : 'tagline')}
             </Text>
           </View>
           {isCodeSent ? (

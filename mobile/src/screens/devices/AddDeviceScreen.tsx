@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useCloseScreenWhen } from '../../hooks/useCloseScreenWhen';
+import { BluetoothSearch } from './BluetoothSearch';
 
 export function AddDeviceScreen() {
   const { t } = useTranslation('devices', { keyPrefix: 'pairing' });
@@ -57,6 +58,9 @@ export function AddDeviceScreen() {
         />
       </FormGroup>
       <Button label={t('submit')} isLoading={pairing.isPending} onPress={submitForm} />
+      <BluetoothSearch
+        onCodeFound={(code) => form.setValue('code', code, { shouldValidate: true })}
+      />
     </Screen>
   );
 }

@@ -7,13 +7,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useIsOwner } from '../../hooks/useIsOwner';
+import { useOpenPendingInvite } from '../../hooks/useOpenPendingInvite';
+import { useOwnerName } from '../../hooks/useOwnerName';
 import type { StackScreenProps } from '../../navigation/types';
 import { DeviceCard } from './DeviceCard';
 
 export function DevicesScreen({ navigation }: StackScreenProps<'Devices'>) {
   const { t } = useTranslation('devices');
   const devices = sortByText(useRecords('device'), ({ name }) => name);
+  const isOwner = useIsOwner();
+  const memberHint = t('askOwner', { name: useOwnerName() });
   const addDevice = () => navigation.navigate('AddDevice');
+  useOpenPendingInvite();
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -31,10 +38,10 @@ export function DevicesScreen({ navigation }: StackScreenProps<'Devices'>) {
     return (
       <EmptyState
         icon="tablet-landscape-outline"
-        title={t('emptyTitle')}
-        message={t('emptyMessage')}
+        title={t(isOwner ? 'emptyTitle' : 'memberEmptyTitle')}
+        message={isOwner ? t('emptyMessage') : memberHint}
       >
-        <Button label={t('add')} onPress={addDevice} />
+        {isOwner && <Button label={t('add')} onPress={addDevice} />}
       </EmptyState>
     );
   }
@@ -48,8 +55,13 @@ export function DevicesScreen({ navigation }: StackScreenProps<'Devices'>) {
             onPress={() => navigation.navigate('DeviceHome', { deviceId: device.id })}
           />
         ))}
+        {!isOwner && (
+          <Text variant="hint" color="secondary" centered>
+            {memberHint}
+          </Text>
+        )}
       </Screen>
-      <FloatingButton label={t('add')} onPress={addDevice} />
+      {isOwner && <FloatingButton label={t('add')} onPress={addDevice} />}
     </>
   );
 }

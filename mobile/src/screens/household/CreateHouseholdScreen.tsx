@@ -1,29 +1,35 @@
-import { createHouseholdEndpoint } from '@alcove/shared/contract/households';
+import { createHouseholdEndpoint, householdResource } from '@alcove/shared/contract/households';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useApi } from '../../api/ApiProvider';
 import { describeError } from '../../api/describeError';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
-import { FormGroup } from '../../components/FormGroup';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { setSessionUser } from '../../store/sessionStore';
+import { setSessionUser, useSessionStore } from '../../store/sessionStore';
+import { HouseholdFields } from './HouseholdFields';
+import { OwnNameField } from './OwnNameField';
+
+/** Returns null when the phone's region is not a country, such as 419 (Latin America). */
+function guessCountry(): string | null {
+  return householdResource.fields.shape.country.catch(null).parse(getLocales()[0].regionCode);
+}
 
 export function CreateHouseholdScreen() {
   const { t } = useTranslation('household');
   const api = useApi();
+  const displayName = useSessionStore((state) => state.session?.user.displayName ?? '');
   const form = useForm({
     resolver: zodResolver(createHouseholdEndpoint.body),
     defaultValues: {
-      displayName: '',
+      displayName,
       name: '',
       timeZone: getCalendars()[0].timeZone ?? 'UTC',
-      country: getLocales()[0].regionCode,
+      country: guessCountry(),
     },
   });
   const creation = useMutation({
@@ -34,24 +40,13 @@ export function CreateHouseholdScreen() {
 
   return (
     <Screen>
-      <FormGroup>
-        <TextField
-          control={form.control}
-          name="displayName"
-          label={t('yourName')}
-          autoCapitalize="words"
-          autoComplete="given-name"
-        />
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('householdName')}
-          autoCapitalize="words"
-        />
-      </FormGroup>
+      <FormProvider {...form}>
+        <OwnNameField />
+        <HouseholdFields />
+      </FormProvider>
       <ErrorText message={creation.error && describeError(creation.error)} />
       <Button
-        label={t('create')}
+        label={t('create.submit')}
         isLoading={creation.isPending}
         onPress={form.handleSubmit((values) => creation.mutate(values))}
       />

@@ -4,6 +4,7 @@ import { users } from '../../models/users';
 import type { HouseholdCaller } from '../auth/callers';
 import { disconnectSockets } from '../live/publish';
 import type { RecordTrigger, Transition } from '../records/RecordWriter';
+import { revokeInvites } from './invites';
 
 function authorizeTransition({ id, before, after }: Transition<'member'>, caller: HouseholdCaller) {
   if (before?.role === 'owner' && !after) throw createForbiddenError('the owner cannot be removed');
@@ -13,18 +14,25 @@ function authorizeTransition({ id, before, after }: Transition<'member'>, caller
   }
 }
 
-/** Mirrors a member's name and removal to the user's row, which decides access. */
+/** Mirrors a member's name, role and removal to the user's row, which decides access. */
 export const memberTrigger: RecordTrigger<'member'> = {
   resource: 'member',
   async run(transitions, { transaction, householdId }, caller) {
     for (const transition of transitions) {
       if (caller) authorizeTransition(transition, caller);
-      const { id, after } = transition;
+      const { id, before, after } = transition;
+      const userFields = after
+        ? { displayName: after.displayName, role: after.role === 'child' ? null : after.role }
+        : { householdId: null, role: null };
       await transaction
         .update(users)
-        .set(after ? { displayName: after.displayName } : { householdId: null, role: null })
+        .set(userFields)
         .where(and(eq(users.id, id), eq(users.householdId, householdId)));
-      if (!after) await disconnectSockets(transaction, householdId, id);
+      if (after) continue;
+
+      await disconnectSockets(transaction, householdId, id);
+      // A user whom the owner removed could otherwise return through the link that admitted them.
+      if (caller && before?.role === 'member') await revokeInvites(transaction, householdId);
     }
   },
 };
