@@ -1,8 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 
 const APPLICATION_ID = 'family.alcove.app';
 const PAGE_COLOR = '#121212';
 const ACCENT_COLOR = '#F2A93B';
+
+function findProjectFile(path: string): string | undefined {
+  return existsSync(join(__dirname, path)) ? path : undefined;
+}
+
+// Firebase's plugins fail without these files. A build that lacks them sends no crash reports.
+const iosFirebaseFile = findProjectFile('./GoogleService-Info.plist');
+const androidFirebaseFile = findProjectFile('./google-services.json');
+const firebasePlugins =
+  iosFirebaseFile || androidFirebaseFile
+    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    : [];
 
 const config: ExpoConfig = {
   name: 'Alcove',
@@ -14,12 +28,24 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: { bundleIdentifier: APPLICATION_ID, googleServicesFile: iosFirebaseFile },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: androidFirebaseFile,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
   },
   plugins: [
+    ...firebasePlugins,
+    // Firebase's Swift packages require dynamic linkage.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Alcove uses Bluetooth to read the pairing code of a nearby frame.',
+      },
+    ],
     'expo-font',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -11,10 +11,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { z } from 'zod';
+import { CrashBoundary } from './components/CrashBoundary';
 import { useStoredSession } from './hooks/useStoredSession';
 import { describeValidationIssue } from './locales/validationMessages';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, type AppServices } from './services/services';
+import { subscribeToInviteLinks } from './store/inviteStore';
 import { colors } from './theme';
 
 const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
@@ -28,12 +30,15 @@ export function App({ services }: { services: AppServices }) {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+  useEffect(() => subscribeToInviteLinks(), []);
 
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <ServicesContext value={services}>{isReady && <RootNavigator />}</ServicesContext>
+          <ServicesContext value={services}>
+            <CrashBoundary>{isReady && <RootNavigator />}</CrashBoundary>
+          </ServicesContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

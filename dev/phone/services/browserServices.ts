@@ -1,5 +1,6 @@
 import { openIndexedDbStorage } from '@alcove/display/storage/indexedDbStorage';
 import type { AppServices } from '@alcove/mobile/services/services';
+import { browserBluetooth } from './browserBluetooth';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserGallery } from './browserGallery';
 import { createBrowserUploadFiles } from './browserUploadFiles';
@@ -27,6 +28,8 @@ export function createBrowserServices({
     },
     DateTimePicker: BrowserDateTimePicker,
     createBilling: (api) => createLocalBilling(api, keyValueStorage, isSwitchEnabled),
+    bluetooth: browserBluetooth,
+    shareLink: (url) => Promise.resolve(void prompt('A phone opens its share sheet here.', url)),
     crashReporter: { recordError: console.error, setUserId: () => undefined },
     gallery: browserGallery,
     uploadFiles: createBrowserUploadFiles(storageName),

@@ -4,6 +4,8 @@ import { writeRegistration, type Registration } from '@alcove/display/setup/regi
 import { openIndexedDbStorage } from '@alcove/display/storage/indexedDbStorage';
 import { callWorkbench } from './workbenchApi';
 
+const ADVERTISING_INTERVAL_MS = 1000;
+
 const query = new URLSearchParams(location.search);
 const storageName = `alcove-wall-${query.get('scenario')}-${query.get('type')}`;
 
@@ -15,3 +17,10 @@ if (query.get('scenario') === 'sample') {
     await writeRegistration(openIndexedDbStorage(storageName).keyValueStorage, registration);
 }
 await renderWall({ apiUrl: query.get('api') ?? location.origin, storageName });
+
+// Stands in for a hardware frame's Bluetooth, which offers the code on its screen to nearby phones.
+setInterval(() => {
+  const advertisedCode = document.querySelector('[aria-label="Pairing code"]')?.textContent;
+  const phoneFrame = parent.document.querySelector<HTMLIFrameElement>('iframe.phone');
+  if (advertisedCode) phoneFrame?.contentWindow?.postMessage({ advertisedCode }, '*');
+}, ADVERTISING_INTERVAL_MS);

@@ -1,11 +1,16 @@
-import { useIsHouseholdLoaded } from '@alcove/shared/react/syncHooks';
+import { useIsHouseholdLoaded, useRecord, useSyncClient } from '@alcove/shared/react/syncHooks';
 import { useTranslation } from 'react-i18next';
+import { useSessionUserRefresh } from '../hooks/useSessionUserRefresh';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
 import { ChoreEditorScreen } from '../screens/chores/ChoreEditorScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { AddDeviceScreen } from '../screens/devices/AddDeviceScreen';
 import { DevicesScreen } from '../screens/devices/DevicesScreen';
 import { EventEditorScreen } from '../screens/events/EventEditorScreen';
+import { HouseholdEditorScreen } from '../screens/household/HouseholdEditorScreen';
+import { HouseholdScreen } from '../screens/household/HouseholdScreen';
+import { JoinHouseholdScreen } from '../screens/household/JoinHouseholdScreen';
+import { MemberEditorScreen } from '../screens/household/MemberEditorScreen';
 import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
 import { ListEditorScreen } from '../screens/lists/ListEditorScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -20,6 +25,7 @@ import { MODAL_OPTIONS, Stack, STACK_OPTIONS } from './screenOptions';
 export function HouseholdNavigator() {
   const { t } = useTranslation();
   const isLoaded = useIsHouseholdLoaded();
+  useSessionUserRefresh(useRecord('member', useSyncClient().actorId));
   if (!isLoaded) return <FirstLoadScreen />;
 
   return (
@@ -45,6 +51,11 @@ export function HouseholdNavigator() {
           component={ListsScreen}
           options={{ title: t('tabs.Lists', { ns: 'devices' }) }}
         />
+        <Stack.Screen
+          name="Household"
+          component={HouseholdScreen}
+          options={{ title: t('title', { ns: 'household' }) }}
+        />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
         <Stack.Screen
           name="ChoresOverview"
@@ -57,6 +68,13 @@ export function HouseholdNavigator() {
           name="AddDevice"
           component={AddDeviceScreen}
           options={{ title: t('add', { ns: 'devices' }) }}
+        />
+        <Stack.Screen name="HouseholdEditor" component={HouseholdEditorScreen} />
+        <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
+        <Stack.Screen
+          name="JoinHousehold"
+          component={JoinHouseholdScreen}
+          options={{ title: t('join.title', { ns: 'household' }) }}
         />
         <Stack.Screen name="DeviceNameEditor" component={DeviceNameEditorScreen} />
         <Stack.Screen

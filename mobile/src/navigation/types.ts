@@ -16,8 +16,13 @@ export type RootStackParamList = {
   DeviceNameEditor: { deviceId: string };
   UnsentChanges: undefined;
 
+  Welcome: undefined;
   CreateHousehold: undefined;
+  JoinHousehold: { token?: string };
   Household: undefined;
+  HouseholdEditor: undefined;
+  /** Without `memberId`, it adds a child. */
+  MemberEditor: { memberId?: string };
 
   Paywall: { feature?: Feature };
 

@@ -2,6 +2,7 @@ import type { ApiClient } from '@alcove/shared/api/client';
 import type { CopyStorage, KeyValueStorage } from '@alcove/shared/sync/storage';
 import { createContext, use, type ComponentType } from 'react';
 import type { Billing } from './billing';
+import type { Bluetooth } from './bluetooth';
 import type { Gallery } from './gallery';
 import type { UploadFiles } from './uploadFiles';
 
@@ -42,6 +43,8 @@ export interface AppServices {
   dialogs: Dialogs;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   createBilling: (api: ApiClient) => Billing;
+  bluetooth: Bluetooth;
+  shareLink: (url: string) => Promise<void>;
   crashReporter: CrashReporter;
   gallery: Gallery;
   uploadFiles: UploadFiles;

@@ -5,6 +5,7 @@ import { createDeviceRoutes } from './devices';
 import { createHealthRoutes } from './health';
 import { createHolidayRoutes } from './holidays';
 import { createHouseholdRoutes } from './households';
+import { createInviteRoutes } from './invites';
 import { createMediaRoutes } from './media';
 import { createOpenApiRoute } from './openApi';
 import { createPhotoRoutes } from './photos';
@@ -21,6 +22,7 @@ const ROUTE_FACTORIES = [
   createHealthRoutes,
   createHolidayRoutes,
   createHouseholdRoutes,
+  createInviteRoutes,
   createMediaRoutes,
   createPhotoRoutes,
   createVideoRoutes,

@@ -3,11 +3,13 @@ import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { createServerBilling } from '../billing';
 import type { AppServices } from '../services';
+import { nativeBluetooth } from './bluetooth';
 import { createCrashReporter } from './crashReporter';
 import { nativeDialogs } from './dialogs';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeGallery } from './nativeGallery';
 import { nativeUploadFiles } from './nativeUploadFiles';
+import { shareLink } from './shareLink';
 import { openSqliteCopyStorage } from './sqliteCopyStorage';
 
 export function createNativeServices(): AppServices {
@@ -22,6 +24,8 @@ export function createNativeServices(): AppServices {
     dialogs: nativeDialogs,
     DateTimePicker: NativeDateTimePicker,
     createBilling: createServerBilling,
+    bluetooth: nativeBluetooth,
+    shareLink,
     crashReporter: createCrashReporter(),
     gallery: nativeGallery,
     uploadFiles: nativeUploadFiles,
