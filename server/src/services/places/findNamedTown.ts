@@ -1,0 +1,97 @@
+import { isNearHome, type Gazetteer, type HomeArea, type Town } from './gazetteer';
+import { splitPlaceWords } from './placeWords';
+
+const MAX_NAME_WORDS = 5;
+/** Villages called Pool, Home and Church exist, so a bare word must name a larger town. */
+const MIN_BARE_NAME_POPULATION = 15_000;
+const MIN_WELL_KNOWN_POPULATION = 100_000;
+/** How many times larger than its next namesake a town must be for the name to mean it. */
+const DOMINANCE_RATIO = 5;
+
+/** A run of words that is the name of some towns. */
+interface Mention {
+  /** The largest first. */
+  towns: Town[];
+  /** `address` follows a comma or "in"; `phrase` follows any other word. */
+  position: 'start' | 'address' | 'phrase';
+  /** The words after the name. */
+  remainder: string;
+  endsPart: boolean;
+}
+
+/** Splits `text` at its commas and dashes, without postcodes. A leading house number stays. */
+function splitAddressParts(text: string): string[][] {
+  return text
+    .split(/[,;()|]|\s\p{Pd}\s/u)
+    .map((part, partIndex) =>
+      splitPlaceWords(part).filter((word, index) => partIndex + index === 0 || !/\d/.test(word)),
+    );
+}
+
+/** Lists the mentions in the last part first, and within a part the longest first. */
+function listMentions(gazetteer: Gazetteer, text: string): Mention[] {
+  const parts = splitAddressParts(text);
+  const mentionsByPart = parts.map((words, partIndex) => {
+    const laterWords = parts.slice(partIndex + 1).flat();
+    const mentions: Mention[] = [];
+    for (let start = 0; start < words.length; start += 1) {
+      const isAddress = start === 0 ? partIndex > 0 : words[start - 1] === 'in';
+      const otherPosition = start === 0 ? 'start' : 'phrase';
+      for (let end = Math.min(words.length, start + MAX_NAME_WORDS); end > start; end -= 1) {
+        const towns = gazetteer.get(words.slice(start, end).join(' '));
+        if (!towns) continue;
+        mentions.push({
+          towns: towns.toSorted((first, second) => second.population - first.population),
+          position: isAddress ? 'address' : otherPosition,
+          remainder: [...words.slice(end), ...laterWords].join(' '),
+          endsPart: end === words.length,
+        });
+      }
+    }
+    return mentions;
+  });
+  return mentionsByPart.reverse().flat();
+}
+
+/** "CA" is both California and Canada, so the household's country comes first. */
+function findQualifiedTown({ towns, remainder }: Mention, home: HomeArea): Town | undefined {
+  const matches = towns.filter(({ region }) => region.qualifiers.includes(remainder));
+  return matches.find(({ region }) => region.country === home.country) ?? matches[0];
+}
+
+function findDominantTown([largest, next]: Town[], minPopulation: number): Town | undefined {
+  const requiredPopulation = Math.max(minPopulation, (next?.population ?? 0) * DOMINANCE_RATIO);
+  return largest && largest.population >= requiredPopulation ? largest : undefined;
+}
+
+function findUnqualifiedTown(mention: Mention, home: HomeArea): Town | undefined {
+  const { towns, position, remainder, endsPart } = mention;
+  if (!endsPart) return undefined;
+  const minPopulation = position === 'address' ? 0 : MIN_BARE_NAME_POPULATION;
+  const nearbyTown = towns.find(
+    (town) => town.population >= minPopulation && isNearHome(town, home),
+  );
+  if (nearbyTown || position === 'phrase') return nearbyTown;
+
+  const domesticTowns = towns.filter(({ region }) => region.country === home.country);
+  // Unrecognized words after the name may be a county, but they rule out a guess abroad.
+  const worldTown = remainder ? undefined : findDominantTown(towns, MIN_WELL_KNOWN_POPULATION);
+  return (
+    findDominantTown(domesticTowns, MIN_WELL_KNOWN_POPULATION) ??
+    worldTown ??
+    findDominantTown(domesticTowns, minPopulation)
+  );
+}
+
+/** Returns the town that `text` clearly names, or undefined when it names none or is ambiguous. */
+export function findNamedTown(
+  gazetteer: Gazetteer,
+  text: string,
+  home: HomeArea,
+): Town | undefined {
+  const mentions = listMentions(gazetteer, text);
+  return (
+    mentions.map((mention) => findQualifiedTown(mention, home)).find(Boolean) ??
+    mentions.map((mention) => findUnqualifiedTown(mention, home)).find(Boolean)
+  );
+}
