@@ -1,4 +1,5 @@
 import type { DevServerOptions } from '../server/devServer';
+import { startForecastServer } from './forecastServer';
 import type { StandIn } from './standIn';
 
 function mergeServerOptions(standIns: StandIn[]): DevServerOptions {
@@ -14,7 +15,9 @@ function mergeServerOptions(standIns: StandIn[]): DevServerOptions {
 
 /** Starts the stand-in of every outside service, for the workbench and the browser tests. */
 export async function startStandIns() {
-  const standInsByName = {};
+  const standInsByName = {
+    forecasts: await startForecastServer(),
+  };
   const standIns = Object.values<StandIn>(standInsByName);
   return {
     ...standInsByName,

@@ -13,7 +13,8 @@ CREATE TABLE "devices" (
 --> statement-breakpoint
 CREATE TABLE "households" (
 	"id" text PRIMARY KEY NOT NULL,
-	"revision" integer DEFAULT 0 NOT NULL
+	"revision" integer DEFAULT 0 NOT NULL,
+	"event_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -100,6 +101,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "weather_cache" (
+	"place_key" text PRIMARY KEY NOT NULL,
+	"requested_at" timestamp with time zone NOT NULL,
+	"is_pending" boolean NOT NULL,
+	"forecasts" jsonb
+);
+--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -114,5 +122,6 @@ CREATE INDEX "media_household_id_index" ON "media" USING btree ("household_id");
 CREATE INDEX "media_status_index" ON "media" USING btree ("status");--> statement-breakpoint
 CREATE INDEX "photos_household_id_album_id_sequence_index" ON "photos" USING btree ("household_id","album_id","sequence");--> statement-breakpoint
 CREATE INDEX "records_household_id_revision_index" ON "records" USING btree ("household_id","revision");--> statement-breakpoint
+CREATE INDEX "records_series_index" ON "records" USING btree ("household_id",(data ->> 'seriesId')) WHERE data ->> 'seriesId' is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");

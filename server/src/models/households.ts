@@ -4,6 +4,8 @@ import { integer, pgTable, text } from 'drizzle-orm/pg-core';
 export const households = pgTable('households', {
   id: text().primaryKey(),
   revision: integer().notNull().default(0),
+  /** Kept with `revision`, so that checking the event limit costs no query. */
+  eventCount: integer().notNull().default(0),
 });
 
 export function createHouseholdIdColumn() {

@@ -1,5 +1,6 @@
 import type { FieldValues } from '@alcove/shared/contract/changes';
 import type { ResourceName } from '@alcove/shared/contract/resources';
+import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
@@ -34,6 +35,9 @@ export const records = pgTable(
   (table) => [
     primaryKey({ columns: [table.householdId, table.resource, table.id] }),
     index().on(table.householdId, table.revision),
+    index('records_series_index')
+      .on(table.householdId, sql`(data ->> 'seriesId')`)
+      .where(sql`data ->> 'seriesId' is not null`),
   ],
 );
 

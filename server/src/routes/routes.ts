@@ -12,6 +12,7 @@ import { createPhotoRoutes } from './photos';
 import type { Route } from './route';
 import { createSyncRoutes } from './sync';
 import { createVideoRoutes } from './videos';
+import { createWeatherRoutes } from './weather';
 
 // Express matches routes in order, so the busiest come first.
 const ROUTE_FACTORIES = [
@@ -26,6 +27,7 @@ const ROUTE_FACTORIES = [
   createMediaRoutes,
   createPhotoRoutes,
   createVideoRoutes,
+  createWeatherRoutes,
 ];
 
 export function createRoutes(services: Services): Route[] {

@@ -48,6 +48,8 @@ interface FieldFilter {
 
 /** Reads and changes one household's records inside its write transaction. */
 export class RecordWriter {
+  /** The number of records of each resource that were created, less those deleted. */
+  readonly countChanges = new Map<ResourceName, number>();
   private readonly rows = new Map<string, RecordRow | undefined>();
   private readonly modifiedRows = new Map<string, RecordRow>();
 
@@ -124,6 +126,8 @@ export class RecordWriter {
     this.rows.set(getRecordKey(row), row);
     this.modifiedRows.set(getRecordKey(row), row);
     if (isDeepStrictEqual(row.data, previousRow?.data)) return [];
+    const countChange = Number(Boolean(row.data)) - Number(Boolean(previousRow?.data));
+    this.countChanges.set(resource, (this.countChanges.get(resource) ?? 0) + countChange);
     return [{ resource, id, before: toRecord(previousRow), after: toRecord(row) }];
   }
 

@@ -15,15 +15,22 @@ export interface Commit {
   actorId?: string;
 }
 
+interface HouseholdCounters {
+  revision: number;
+  eventCount: number;
+}
+
 /** Locks the household and records `commit`. Returns undefined when the household does not exist. */
 export async function beginCommit({ $client }: Transaction, commit: Commit) {
-  const { rows } = await $client.query<{ revision: number; isDuplicate: boolean }>({
+  const { rows } = await $client.query<HouseholdCounters & { isDuplicate: boolean }>({
     name: 'begin_commit',
-    text: `with household as (select id, revision from households where id = $1 for no key update),
+    text: `with household as (
+        select id, revision, event_count from households where id = $1 for no key update),
       inserted as (
         insert into commits (household_id, id, operation_key, actor_id)
         select id, $2, $3, $4 from household on conflict do nothing returning 1)
-      select revision, not exists (select from inserted) as "isDuplicate" from household`,
+      select revision, event_count as "eventCount",
+        not exists (select from inserted) as "isDuplicate" from household`,
     values: [commit.householdId, commit.id, commit.operationKey, commit.actorId],
   });
   return rows[0];
@@ -54,7 +61,7 @@ export async function selectRecordRows(
 export async function storeRecordRows(
   { $client }: Transaction,
   commit: Commit,
-  baseRevision: number,
+  { revision: baseRevision, eventCount }: HouseholdCounters,
   rows: readonly RecordRow[],
 ): Promise<void> {
   const { householdId } = commit;
@@ -69,7 +76,7 @@ export async function storeRecordRows(
           as row (resource text, id text, data jsonb, "editStamps" jsonb, revision integer)
         on conflict (household_id, resource, id) do update set commit_id = excluded.commit_id,
           data = excluded.data, edit_stamps = excluded.edit_stamps, revision = excluded.revision),
-      advanced as (update households set revision = $4 where id = $1)
+      advanced as (update households set revision = $4, event_count = $6 where id = $1)
       select pg_notify('${LIVE_CHANNEL}', $5)`,
     values: [
       householdId,
@@ -77,6 +84,7 @@ export async function storeRecordRows(
       JSON.stringify(numberedRows),
       revision,
       JSON.stringify(envelope),
+      eventCount,
     ],
   });
 }

@@ -1,7 +1,10 @@
 import { choreCheckTrigger } from '../chores/choreCheckTrigger';
 import { deviceRemovalTrigger } from '../devices/deviceRemovalTrigger';
+import { outsideEventTrigger } from '../events/outsideEventTrigger';
+import { seriesEventTrigger, seriesSkipTrigger } from '../events/seriesTriggers';
 import { memberTrigger } from '../households/memberTrigger';
 import { albumDeletionTrigger, photoCaptionTrigger } from '../photos/photoTriggers';
+import { eventPlaceTrigger } from '../places/eventPlaceTrigger';
 import { videoTrigger } from '../videos/videoTrigger';
 import type { RecordTrigger } from './RecordWriter';
 
@@ -9,7 +12,11 @@ export const RECORD_TRIGGERS: readonly RecordTrigger[] = [
   albumDeletionTrigger,
   choreCheckTrigger,
   deviceRemovalTrigger,
+  eventPlaceTrigger,
   memberTrigger,
+  outsideEventTrigger,
   photoCaptionTrigger,
+  seriesEventTrigger,
+  seriesSkipTrigger,
   videoTrigger,
 ];

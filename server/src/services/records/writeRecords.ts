@@ -1,6 +1,7 @@
 import { ApiError } from '@alcove/shared/contract/errors';
 import { randomUUID } from 'node:crypto';
 import { runTransaction, type Transaction } from '../database/database';
+import { addToEventCount } from '../events/eventCount';
 import type { Services } from '../services';
 import { beginCommit, storeRecordRows, type Commit } from './recordQueries';
 import { RecordWriter } from './RecordWriter';
@@ -26,7 +27,9 @@ export async function writeRecordsInTransaction<Result>(
   const writer = new RecordWriter(services, transaction, commit.householdId, RECORD_TRIGGERS);
   const result = await callback(writer, household.isDuplicate);
   const rows = writer.listModifiedRows();
-  if (rows.length > 0) await storeRecordRows(transaction, commit, household.revision, rows);
+  const eventCount = addToEventCount(household.eventCount, writer.countChanges.get('event') ?? 0);
+  const counters = { revision: household.revision, eventCount };
+  if (rows.length > 0) await storeRecordRows(transaction, commit, counters, rows);
   return result;
 }
 
