@@ -3,7 +3,7 @@ import { addDays, HOUR_MS, MINUTE_MS } from './dates';
 import { createTimedEventTime } from './eventTimes';
 import { toInstantMs, toLocalDateTime, type LocalDateTime } from './timeZones';
 
-const SNAP_MINUTES = 15;
+export const SNAP_MINUTES = 15;
 const MIN_DURATION_MS = SNAP_MINUTES * MINUTE_MS;
 
 /** The part of a block that is held. Its body moves it, and an edge resizes it. */

@@ -1,0 +1,74 @@
+import { useRecords } from '@alcove/shared/react/syncHooks';
+import { sortByText } from '@alcove/shared/text/names';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { colors, spacing } from '../../theme';
+import { useWeekContext } from './weekContext';
+
+/** A toolbar button that opens the choice of whose events to show, and the way to Calendar sync. */
+export function MemberFilter({ onChange }: { onChange: (memberId: string | undefined) => void }) {
+  const { t } = useTranslation('week', { keyPrefix: 'filter' });
+  const navigation = useNavigation();
+  const { filteredMember } = useWeekContext();
+  const members = sortByText(useRecords('member'), ({ displayName }) => displayName);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function renderOption(memberId: string | undefined, label: string, leading: ReactNode) {
+    const isSelected = memberId === filteredMember?.id;
+    return (
+      <Row
+        key={memberId}
+        role="radio"
+        aria-checked={isSelected}
+        label={label}
+        leading={leading}
+        trailing={isSelected ? <Icon name="checkmark" color="accent" /> : null}
+        onPress={() => {
+          setIsOpen(false);
+          onChange(memberId);
+        }}
+      />
+    );
+  }
+
+  function openCalendarSync() {
+    setIsOpen(false);
+    navigation.navigate('CalendarSync');
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={filteredMember ? 'people' : 'people-outline'}
+        color={filteredMember ? 'accent' : 'text'}
+        label={t('title')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('title')} onClose={() => setIsOpen(false)}>
+          {renderOption(undefined, t('everyone'), <IconTile name="people-outline" />)}
+          {members.map(({ id, displayName }) => renderOption(id, displayName, <Avatar name={displayName} />))}
+          <View style={styles.separator} />
+          <Row
+            label={t('calendarSync')}
+            detail={t('calendarSyncDetail')}
+            leading={<IconTile name="sync-outline" />}
+            onPress={openCalendarSync}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { height: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
+});

@@ -1,0 +1,49 @@
+import { useMemo, useRef, useState } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import { HOUR_HEIGHT, toGridY } from './gridGeometry';
+
+/** How much of the grid stays visible above a time that is scrolled to. */
+const LEAD_HEIGHT = 2 * HOUR_HEIGHT;
+const EDGE_ZONE_HEIGHT = 56;
+/** Points scrolled in one step, for each point that the finger is inside an edge zone. */
+const EDGE_SCROLL_RATE = 0.15;
+
+export type GridScroll = ReturnType<typeof useGridScroll>;
+
+/** The one vertical scroll position, which every week shares. */
+export function useGridScroll(initialMinutes: number) {
+  const scrollRef = useRef<ScrollView>(null);
+  const viewportRef = useRef({ offset: 0, height: 0 });
+  const [isPositioned, setIsPositioned] = useState(false);
+
+  const controls = useMemo(
+    () => ({
+      toContentY: (viewportY: number) => viewportY + viewportRef.current.offset,
+      scrollToMinutes: (minutes: number, animated = true) =>
+        scrollRef.current?.scrollTo({ y: Math.max(toGridY(minutes) - LEAD_HEIGHT, 0), animated }),
+      /** Scrolls one step if `viewportY` is near the top or bottom. */
+      scrollAtEdge: (viewportY: number) => {
+        const { offset, height } = viewportRef.current;
+        const topDepth = Math.max(EDGE_ZONE_HEIGHT - viewportY, 0);
+        const bottomDepth = Math.max(viewportY - (height - EDGE_ZONE_HEIGHT), 0);
+        const distance = (bottomDepth - topDepth) * EDGE_SCROLL_RATE;
+        if (distance !== 0) scrollRef.current?.scrollTo({ y: offset + distance, animated: false });
+      },
+    }),
+    [],
+  );
+
+  const scrollViewProps: ScrollViewProps = {
+    // The content can scroll only once it is measured, and must not show midnight until then.
+    style: { opacity: isPositioned ? 1 : 0 },
+    onContentSizeChange: () => {
+      if (!isPositioned) controls.scrollToMinutes(initialMinutes, false);
+      setIsPositioned(true);
+    },
+    onLayout: ({ nativeEvent }) => (viewportRef.current.height = nativeEvent.layout.height),
+    onScroll: ({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y),
+    scrollEventThrottle: 16,
+  };
+
+  return { controls, scrollViewProps: { ...scrollViewProps, ref: scrollRef } };
+}
