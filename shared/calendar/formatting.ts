@@ -1,4 +1,5 @@
 import { MINUTE_MS, MINUTES_PER_HOUR, type LocalDate } from './dates';
+import { toLocalDateTime } from './timeZones';
 
 export interface LocaleSettings {
   /** A BCP 47 tag. */
@@ -15,6 +16,7 @@ const DATE_STYLES = {
   monthShort: { month: 'short' },
   monthShortYear: { month: 'short', year: 'numeric' },
   monthDay: { month: 'short', day: 'numeric' },
+  monthLongDay: { month: 'long', day: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   short: { weekday: 'short', month: 'short', day: 'numeric' },
   withYear: { month: 'short', day: 'numeric', year: 'numeric' },
@@ -63,5 +65,10 @@ export function createDateFormatter({ locale, uses24HourClock }: LocaleSettings)
     return formatTime(minutes, isWholeHour && hour12 ? 'hour' : 'hourMinute');
   }
 
-  return { formatDate, formatTime, formatShortTime };
+  /** Formats the time of day that `instant` has in `timeZone`. */
+  function formatInstant(instant: string, timeZone: string): string {
+    return formatShortTime(toLocalDateTime(Date.parse(instant), timeZone).minutes);
+  }
+
+  return { formatDate, formatTime, formatShortTime, formatInstant };
 }

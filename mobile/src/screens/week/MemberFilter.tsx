@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { colors, spacing } from '../../theme';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { useWeekContext } from './weekContext';
 
 /** A toolbar button that opens the choice of whose events to show, and the way to Calendar sync. */
@@ -46,12 +47,21 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
 
   return (
     <>
-      <IconButton
-        icon={filteredMember ? 'people' : 'people-outline'}
-        color={filteredMember ? 'accent' : 'text'}
-        label={t('title')}
+      <Touchable
+        aria-label={filteredMember ? t('showing', { name: filteredMember.displayName }) : t('title')}
         onPress={() => setIsOpen(true)}
-      />
+        style={styles.button}
+      >
+        <View style={filteredMember && styles.capsule}>
+          {filteredMember ? (
+            <Text variant="hintStrong" color="onAccent" scaling="fixed" numberOfLines={1}>
+              {filteredMember.displayName}
+            </Text>
+          ) : (
+            <Icon name="people-outline" />
+          )}
+        </View>
+      </Touchable>
       {isOpen && (
         <Sheet title={t('title')} onClose={() => setIsOpen(false)}>
           {renderOption(undefined, t('everyone'), <IconTile name="people-outline" />)}
@@ -70,5 +80,7 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
 }
 
 const styles = StyleSheet.create({
+  button: { minWidth: sizes.touchTarget, maxWidth: '25%', alignItems: 'center', justifyContent: 'center' },
+  capsule: { maxWidth: '100%', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.round, backgroundColor: colors.accent },
   separator: { height: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
 });

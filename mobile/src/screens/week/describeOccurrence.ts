@@ -1,12 +1,7 @@
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
-import { toLocalDateTime } from '@alcove/shared/calendar/timeZones';
 import type { EventTime } from '@alcove/shared/contract/events';
-import { formatDate, formatShortTime } from '../../locales/formatting';
+import { formatDate, formatInstant } from '../../locales/formatting';
 import { i18n } from '../../locales/i18n';
-
-export function formatInstant(instant: string, timeZone: string): string {
-  return formatShortTime(toLocalDateTime(Date.parse(instant), timeZone).minutes);
-}
 
 export function describeHours(time: EventTime, timeZone: string): string {
   if (time.allDay) return i18n.t('allDay', { ns: 'week' });

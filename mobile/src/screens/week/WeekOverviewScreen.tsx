@@ -1,0 +1,18 @@
+import { getMinuteSpan } from '@alcove/shared/calendar/blockLayout';
+import { MINUTES_PER_HOUR } from '@alcove/shared/calendar/dates';
+import { useOccurrences } from '@alcove/shared/react/calendarHooks';
+import { useHousehold } from '@alcove/shared/react/syncHooks';
+import type { StackScreenProps } from '../../navigation/types';
+import { WeekView } from './WeekView';
+
+const DEFAULT_MINUTES = 10 * MINUTES_PER_HOUR;
+
+/** Opens at the given occurrence, or else at the first timed one of `date`. */
+export function WeekOverviewScreen({ route }: StackScreenProps<'WeekOverview'>) {
+  const { deviceId, date, occurrenceId } = route.params;
+  const { timeZone } = useHousehold();
+  const timed = useOccurrences({ firstDate: date, lastDate: date }).filter(({ time }) => !time.allDay);
+  const target = timed.find(({ id }) => id === occurrenceId) ?? timed[0];
+  const minutes = target ? getMinuteSpan(target.time, date, timeZone).startMinutes : DEFAULT_MINUTES;
+  return <WeekView deviceId={deviceId} initialPosition={{ date, minutes }} highlightedOccurrenceId={occurrenceId} />;
+}
