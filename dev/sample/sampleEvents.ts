@@ -5,12 +5,12 @@ import { parseEventTime } from '../eventTime';
 import type { SampleFamily } from './sampleFamily';
 
 const CATEGORY_COLORS = {
-  School: '#5B9DFF',
-  Sport: '#4CC97A',
-  Work: '#A78BFA',
-  Family: '#FF8F5A',
-  Health: '#3CCFCF',
-  Friends: '#F472B6',
+  School: '#4A90F0',
+  Sport: '#4CC474',
+  Work: '#B77AF0',
+  Family: '#FF8A3D',
+  Health: '#2EC4B6',
+  Friends: '#F272B6',
 };
 
 interface SampleOptions extends Pick<FieldsInputOf<'event'>, 'repeat'> {

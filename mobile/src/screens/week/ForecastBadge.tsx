@@ -1,37 +1,25 @@
-import { formatTemperature, getWeatherCondition, type WeatherCondition } from '@alcove/shared/calendar/weather';
+import { formatTemperature } from '@alcove/shared/calendar/weather';
 import type { Forecast } from '@alcove/shared/contract/weather';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { spacing, typography } from '../../theme';
+import { getWeatherIconName } from '../events/weatherIcons';
 import { useWeekContext } from './weekContext';
-
-const DAY_ICONS: Record<WeatherCondition, IconName> = {
-  clear: 'sunny',
-  partlyCloudy: 'partly-sunny',
-  cloudy: 'cloudy',
-  fog: 'reorder-three',
-  drizzle: 'rainy-outline',
-  rain: 'rainy',
-  snow: 'snow',
-  thunder: 'thunderstorm',
-};
-const NIGHT_ICONS: typeof DAY_ICONS = { ...DAY_ICONS, clear: 'moon', partlyCloudy: 'cloudy-night' };
 
 interface ForecastBadgeProps {
   forecast: Forecast;
   hasTemperature: boolean;
 }
 
-export function ForecastBadge({ forecast: { code, isDay, tempC }, hasTemperature }: ForecastBadgeProps) {
+export function ForecastBadge({ forecast, hasTemperature }: ForecastBadgeProps) {
   const { tempUnit } = useWeekContext();
-  const icon = (isDay ? DAY_ICONS : NIGHT_ICONS)[getWeatherCondition(code)];
   return (
     <View testID="forecast" style={styles.badge}>
-      <Icon name={icon} size={typography.blockDetail.fontSize} />
+      <Icon name={getWeatherIconName(forecast)} size={typography.blockDetail.fontSize} />
       {hasTemperature && (
         <Text variant="blockDetail" scaling="fixed">
-          {formatTemperature(tempC, tempUnit)}
+          {formatTemperature(forecast.tempC, tempUnit)}
         </Text>
       )}
     </View>

@@ -50,7 +50,7 @@ export function WeekView({ deviceId, initialPosition, highlightedOccurrenceId }:
   const pager = useWeekPager(toWeekIndex(initial.date), pageWidth);
   const scroll = useGridScroll(initial.minutes);
   const { isRefreshing, refreshCalendars } = useCalendarRefresh();
-  const { rescheduleOccurrence, scopeSheet } = useOccurrenceActions();
+  const { updateOccurrence, scopeSheet } = useOccurrenceActions();
   useWeekHeaderButtons(deviceId);
 
   const isCurrentWeek = pager.weekIndex === toWeekIndex(today);
@@ -92,7 +92,7 @@ export function WeekView({ deviceId, initialPosition, highlightedOccurrenceId }:
           <TimeGrid
             pager={pager}
             scroll={scroll}
-            onReschedule={rescheduleOccurrence}
+            onReschedule={(occurrence, time) => updateOccurrence(occurrence, { time })}
             refreshControl={
               <RefreshControl refreshing={isRefreshing} onRefresh={refreshCalendars} tintColor={colors.secondary} />
             }

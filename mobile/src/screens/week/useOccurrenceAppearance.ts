@@ -12,7 +12,7 @@ import { useWeekContext } from './weekContext';
 
 /** Returns what blocks and bars both show of an occurrence, and the props of its button. */
 export function useOccurrenceAppearance(occurrence: Occurrence) {
-  const { t } = useTranslation('week');
+  const { t } = useTranslation('weather');
   const { event, time } = occurrence;
   const { timeZone } = useHousehold();
   const { tempUnit, highlightedOccurrenceId, openOccurrence } = useWeekContext();
