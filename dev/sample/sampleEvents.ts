@@ -33,7 +33,14 @@ const weekly = (...weekdays: number[]) => ({ frequency: 'weekly' as const, weekd
 const EVENTS: SampleEvent[] = [
   [-14, '08:00-08:45', 'School run', 'School', 'A', { repeat: weekly(1, 2, 3, 4, 5) }],
   [-14, '09:30-10:30', 'Team meeting', 'Work', 'P', { repeat: weekly() }],
-  [-14, '16:00-17:30', 'Soccer practice', 'Sport', 'S', { repeat: weekly(1, 4), place: 'Grant Park' }],
+  [
+    -14,
+    '16:00-17:30',
+    'Soccer practice',
+    'Sport',
+    'S',
+    { repeat: weekly(1, 4), place: 'Grant Park' },
+  ],
   [-13, '18:30-19:30', 'Yoga', 'Health', 'P', { repeat: weekly() }],
   [-12, '15:30-16:30', 'Piano', 'School', 'L', { repeat: weekly() }],
   [-10, '15:30-17:00', 'Swim club', 'Sport', 'L', { repeat: weekly(), place: 'City pool' }],
@@ -81,11 +88,15 @@ export async function seedEvents({ owner }: Pick<SampleFamily, 'owner'>): Promis
   for (const [day, hours, title, category, initials, options = {}] of EVENTS) {
     const { place, repeat, dayCount = 1 } = options;
     const date = addDays(monday, day);
-    const members = records.list('member').filter(({ displayName }) => initials.includes(displayName.charAt(0)));
+    const members = records
+      .list('member')
+      .filter(({ displayName }) => initials.includes(displayName.charAt(0)));
     await owner.createRecord('event', {
       title,
       repeat,
-      time: hours ? parseEventTime(date, hours, timeZone) : { allDay: true, start: date, end: addDays(date, dayCount - 1) },
+      time: hours
+        ? parseEventTime(date, hours, timeZone)
+        : { allDay: true, start: date, end: addDays(date, dayCount - 1) },
       location: place ? { text: place, place: null } : null,
       categoryId: categoryIds.get(category),
       memberIds: members.map(({ id }) => id),

@@ -14,6 +14,7 @@ import type { Actor } from '../server/actor';
 import type { DevServer } from '../server/devServer';
 import { seedAlbums } from './sampleAlbums';
 import { seedChores } from './sampleChores';
+import { seedEvents } from './sampleEvents';
 import type { SampleFamily } from './sampleFamily';
 import { seedLists } from './sampleLists';
 import { TEST_LOGINS } from './testLogins';
@@ -70,6 +71,7 @@ export async function seedSampleHousehold(server: DevServer): Promise<void> {
     frameId: await createSampleDevice(server, owner, 'frame', 'Living room'),
   };
   await createSampleDevice(server, owner, 'calendar', 'Kitchen');
+  await seedEvents(family);
   await seedLists(family);
   await seedChores(family);
   await seedAlbums(family);

@@ -3,6 +3,8 @@ import { BRAND_COLORS } from '@alcove/shared/brand';
 export const colors = {
   ...BRAND_COLORS,
   accentWash: '#3A2D18',
+  /** Translucent, so that grid lines show through today's column. */
+  accentTint: 'rgba(242, 169, 59, 0.05)',
   dangerWash: '#3A201F',
   /** The track of switches and sliders, and the outline of empty checkboxes. */
   control: '#6B7075',
@@ -54,6 +56,8 @@ export const typography = {
     textTransform: 'uppercase',
   },
   blockTitle: { fontFamily: fonts.semibold, fontSize: 12 },
+  blockTitleCompact: { fontFamily: fonts.semibold, fontSize: 11, letterSpacing: -0.35 },
+  blockBadge: { fontFamily: fonts.bold, fontSize: 9 },
   blockDetail: { fontFamily: fonts.regular, fontSize: 11 },
 } as const;
 

@@ -5,7 +5,9 @@ import { BRAND_COLORS } from '../brand';
 import { getEventColors } from '../calendar/eventColors';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 2000 };
-const colorsArbitrary = fc.nat(0xffffff).map((rgb) => getEventColors(`#${rgb.toString(16).padStart(6, '0')}`));
+const colorsArbitrary = fc
+  .nat(0xffffff)
+  .map((rgb) => getEventColors(`#${rgb.toString(16).padStart(6, '0')}`));
 
 /** WCAG 2 relative luminance, written out so that the test does not depend on colord. */
 function getLuminance(color: string): number {
@@ -20,11 +22,17 @@ function getContrast(lighter: string, darker: string): number {
 }
 
 test('text has a contrast of 7 on the fill of any colour', () => {
-  fc.assert(fc.property(colorsArbitrary, ({ text, fill }) => getContrast(text, fill) >= 7), PROPERTY_OPTIONS);
+  fc.assert(
+    fc.property(colorsArbitrary, ({ text, fill }) => getContrast(text, fill) >= 7),
+    PROPERTY_OPTIONS,
+  );
 });
 
 test('the edge of any colour has a contrast of 3 on the page', () => {
-  fc.assert(fc.property(colorsArbitrary, ({ edge }) => getContrast(edge, BRAND_COLORS.page) >= 3), PROPERTY_OPTIONS);
+  fc.assert(
+    fc.property(colorsArbitrary, ({ edge }) => getContrast(edge, BRAND_COLORS.page) >= 3),
+    PROPERTY_OPTIONS,
+  );
 });
 
 test('a colour that is already visible is the edge unchanged', () => {

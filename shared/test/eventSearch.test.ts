@@ -10,7 +10,11 @@ const TODAY = '2027-01-08';
 
 function createEvent(title: string, date: string, fields = {}): RecordSnapshot {
   const time = { allDay: true, start: date, end: date };
-  return { resource: 'event', id: title, data: eventResource.fields.parse({ title, time, ...fields }) };
+  return {
+    resource: 'event',
+    id: title,
+    data: eventResource.fields.parse({ title, time, ...fields }),
+  };
 }
 
 function searchDates(query: string, snapshots: RecordSnapshot[]) {
@@ -34,10 +38,16 @@ test('a blank query finds nothing', () => {
 
 test('results start nearest to today', () => {
   const dates = ['2026-01-01', '2027-03-01', '2027-01-07', '2027-01-09'];
-  assert.deepEqual(searchDates('swim', dates.map((date) => createEvent(`Swim ${date}`, date))), {
-    upcoming: ['2027-01-09', '2027-03-01'],
-    past: ['2027-01-07', '2026-01-01'],
-  });
+  assert.deepEqual(
+    searchDates(
+      'swim',
+      dates.map((date) => createEvent(`Swim ${date}`, date)),
+    ),
+    {
+      upcoming: ['2027-01-09', '2027-03-01'],
+      past: ['2027-01-07', '2026-01-01'],
+    },
+  );
 });
 
 test('a series is listed once, at its next occurrence that is not deleted', () => {
@@ -48,6 +58,8 @@ test('a series is listed once, at its next occurrence that is not deleted', () =
 });
 
 test('an ended series is listed at its last occurrence', () => {
-  const series = createEvent('Swim', '2020-06-01', { repeat: { frequency: 'yearly', until: '2024-05-01' } });
+  const series = createEvent('Swim', '2020-06-01', {
+    repeat: { frequency: 'yearly', until: '2024-05-01' },
+  });
   assert.deepEqual(searchDates('swim', [series]), { upcoming: [], past: ['2023-06-01'] });
 });

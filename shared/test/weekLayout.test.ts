@@ -98,8 +98,13 @@ test('every occurrence is drawn exactly once on each date that it covers', () =>
         ...blocks.filter((block) => block.date === date),
         ...bars.filter((bar) => bar.firstColumn <= column && column <= bar.lastColumn),
       ];
-      const expected = occurrences.filter(({ firstDate, lastDate }) => firstDate <= date && date <= lastDate);
-      assert.deepEqual(drawn.map(({ occurrence }) => occurrence?.id).sort(), expected.map(({ id }) => id).sort());
+      const expected = occurrences.filter(
+        ({ firstDate, lastDate }) => firstDate <= date && date <= lastDate,
+      );
+      assert.deepEqual(
+        drawn.map(({ occurrence }) => occurrence?.id).sort(),
+        expected.map(({ id }) => id).sort(),
+      );
     }
   });
   fc.assert(property, PROPERTY_OPTIONS);
@@ -108,7 +113,10 @@ test('every occurrence is drawn exactly once on each date that it covers', () =>
 test('no two bars share a cell', () => {
   const property = fc.property(layoutArbitrary, ({ bars }) => {
     const cells = bars.flatMap(({ row, firstColumn, lastColumn }) =>
-      Array.from({ length: lastColumn - firstColumn + 1 }, (_, offset) => `${row} ${firstColumn + offset}`),
+      Array.from(
+        { length: lastColumn - firstColumn + 1 },
+        (_, offset) => `${row} ${firstColumn + offset}`,
+      ),
     );
     return new Set(cells).size === cells.length;
   });
@@ -116,8 +124,13 @@ test('no two bars share a cell', () => {
 });
 
 test('overlapping events share the width, and a back-to-back one keeps all of it', () => {
-  const { blocks } = layOutWeek(['09:00-10:00', '09:30-11:00', '11:00-12:00'].map(createMondayTime));
-  assert.deepEqual(blocks.map(({ left, width }) => `${left}+${width}`), ['0+0.5', '0.5+0.5', '0+1']);
+  const { blocks } = layOutWeek(
+    ['09:00-10:00', '09:30-11:00', '11:00-12:00'].map(createMondayTime),
+  );
+  assert.deepEqual(
+    blocks.map(({ left, width }) => `${left}+${width}`),
+    ['0+0.5', '0.5+0.5', '0+1'],
+  );
 });
 
 test('a block widens over the lanes that have become free', () => {
@@ -126,14 +139,22 @@ test('a block widens over the lanes that have become free', () => {
 });
 
 test('an overnight event splits at midnight', () => {
-  assert.deepEqual(listHours(layOutWeek([createMondayTime('22:00-07:00')]).blocks), [[MONDAY, 22, 24], ['2027-01-05', 0, 7]]);
+  assert.deepEqual(listHours(layOutWeek([createMondayTime('22:00-07:00')]).blocks), [
+    [MONDAY, 22, 24],
+    ['2027-01-05', 0, 7],
+  ]);
 });
 
 test('an event that ends at midnight stays on its own day', () => {
-  assert.deepEqual(listHours(layOutWeek([createMondayTime('22:00-00:00')]).blocks), [[MONDAY, 22, 24]]);
+  assert.deepEqual(listHours(layOutWeek([createMondayTime('22:00-00:00')]).blocks), [
+    [MONDAY, 22, 24],
+  ]);
 });
 
-for (const [dayLength, date, offset] of [[23, '2027-03-14', '-04:00'], [25, '2027-11-07', '-05:00']] as const) {
+for (const [dayLength, date, offset] of [
+  [23, '2027-03-14', '-04:00'],
+  [25, '2027-11-07', '-05:00'],
+] as const) {
   test(`an afternoon event on a ${dayLength}-hour day is drawn at its wall-clock time`, () => {
     const time = createTime(`${date}T15:00:00${offset}`, `${date}T16:00:00${offset}`);
     assert.deepEqual(listHours(layOutWeek([time], date).blocks), [[date, 15, 16]]);
@@ -147,11 +168,16 @@ test('an event that ends in the repeated hour keeps its real length', () => {
 
 test("a half-hour zone's event is drawn on the household's date", () => {
   const time = createTime('2027-01-04T19:00:00Z', '2027-01-04T20:00:00Z');
-  assert.deepEqual(listHours(layOutWeek([time], MONDAY, 'Asia/Kolkata').blocks), [['2027-01-05', 0.5, 1.5]]);
+  assert.deepEqual(listHours(layOutWeek([time], MONDAY, 'Asia/Kolkata').blocks), [
+    ['2027-01-05', 0.5, 1.5],
+  ]);
 });
 
 test('a folded strip counts the hidden bars of the days that overflow', () => {
-  const { bars } = layOutWeek([createAllDayTime(0, 7), ...[1, 1, 1, 3, 3].map((day) => createAllDayTime(day))]);
+  const { bars } = layOutWeek([
+    createAllDayTime(0, 7),
+    ...[1, 1, 1, 3, 3].map((day) => createAllDayTime(day)),
+  ]);
   const { visibleBars, hiddenCounts } = foldBars(bars, 3);
   assert.equal(visibleBars.length, 4);
   assert.deepEqual(hiddenCounts, [0, 2, 0, 0, 0, 0, 0]);

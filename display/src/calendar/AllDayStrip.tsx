@@ -37,7 +37,10 @@ export function AllDayStrip({ week, occurrences }: { week: DateRange; occurrence
   const { t } = useTranslation('calendar');
   const { timeZone } = useHousehold();
   const holidays = useHolidays(week, useServices().keyValueStorage);
-  const { visibleBars, hiddenCounts } = foldBars(layOutBars(occurrences, holidays, week, timeZone), MAX_ROW_COUNT);
+  const { visibleBars, hiddenCounts } = foldBars(
+    layOutBars(occurrences, holidays, week, timeZone),
+    MAX_ROW_COUNT,
+  );
   return (
     <>
       {visibleBars.map((bar) => (
@@ -46,7 +49,11 @@ export function AllDayStrip({ week, occurrences }: { week: DateRange; occurrence
       {hiddenCounts.map(
         (count, column) =>
           count > 0 && (
-            <p key={column} className={styles.hiddenCount} style={{ gridRow: MAX_ROW_COUNT, gridColumn: column + 1 }}>
+            <p
+              key={column}
+              className={styles.hiddenCount}
+              style={{ gridRow: MAX_ROW_COUNT, gridColumn: column + 1 }}
+            >
               {t('hiddenCount', { count })}
             </p>
           ),

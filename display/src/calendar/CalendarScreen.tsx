@@ -12,7 +12,8 @@ export function CalendarScreen() {
       <header className={styles.header}>
         <time className={styles.clock}>{formatTime(now.minutes)}</time>
         <h1 className={styles.date}>
-          <strong>{formatDate(now.date, 'weekdayLong')}</strong> {formatDate(now.date, 'monthLongDay')}
+          <strong>{formatDate(now.date, 'weekdayLong')}</strong>{' '}
+          {formatDate(now.date, 'monthLongDay')}
         </h1>
         <UpNext />
       </header>

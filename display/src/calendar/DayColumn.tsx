@@ -55,7 +55,12 @@ export function DayColumn({ date, blocks, hours, now }: DayColumnProps) {
   const isToday = date === now.date;
   const nowFraction = getFractionOfSpan(now.minutes, hours);
   return (
-    <div role="group" aria-label={formatDate(date, 'long')} aria-current={isToday && 'date'} className={styles.day}>
+    <div
+      role="group"
+      aria-label={formatDate(date, 'long')}
+      aria-current={isToday && 'date'}
+      className={styles.day}
+    >
       {isToday && nowFraction >= 0 && nowFraction <= 1 && (
         <div className={styles.nowLine} style={{ top: toPercent(nowFraction) }} />
       )}

@@ -1,10 +1,26 @@
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
-import { formatTemperature, getWeatherCondition, type WeatherCondition } from '@alcove/shared/calendar/weather';
+import {
+  formatTemperature,
+  getWeatherCondition,
+  type WeatherCondition,
+} from '@alcove/shared/calendar/weather';
 import type { Forecast } from '@alcove/shared/contract/weather';
 import { useEventMembers } from '@alcove/shared/react/calendarHooks';
 import { useForecast } from '@alcove/shared/react/weatherHooks';
 import { getInitials } from '@alcove/shared/text/names';
-import { Cloud, CloudDrizzle, CloudFog, CloudLightning, CloudMoon, CloudRain, CloudSun, Moon, Snowflake, Sun, type LucideIcon } from 'lucide-react';
+import {
+  Cloud,
+  CloudDrizzle,
+  CloudFog,
+  CloudLightning,
+  CloudMoon,
+  CloudRain,
+  CloudSun,
+  Moon,
+  Snowflake,
+  Sun,
+  type LucideIcon,
+} from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceSettings } from '../device/deviceHooks';
 import styles from './event.module.css';

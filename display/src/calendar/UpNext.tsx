@@ -21,7 +21,8 @@ function UpNextCard({ occurrence }: { occurrence: Occurrence }) {
 
   function describeTiming(): [status: string, time: string] {
     const start = formatInstant(time.start, timeZone);
-    if (minutesToStart <= 0) return [t('now'), t('until', { time: formatInstant(time.end, timeZone) })];
+    if (minutesToStart <= 0)
+      return [t('now'), t('until', { time: formatInstant(time.end, timeZone) })];
     if (minutesToStart < MINUTES_PER_HOUR) return [t('startsIn', { count: minutesToStart }), start];
     return [t(firstDate === today ? 'today' : 'tomorrow'), start];
   }

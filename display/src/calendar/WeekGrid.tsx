@@ -1,5 +1,10 @@
 import { findBusyHours, layOutBlocks, listHourStarts } from '@alcove/shared/calendar/blockLayout';
-import { getWeekRange, listDates, MINUTES_PER_HOUR, type LocalDate } from '@alcove/shared/calendar/dates';
+import {
+  getWeekRange,
+  listDates,
+  MINUTES_PER_HOUR,
+  type LocalDate,
+} from '@alcove/shared/calendar/dates';
 import type { LocalDateTime } from '@alcove/shared/calendar/timeZones';
 import { useOccurrences } from '@alcove/shared/react/calendarHooks';
 import { useHousehold } from '@alcove/shared/react/syncHooks';
@@ -32,7 +37,11 @@ export function WeekGrid({ now }: { now: LocalDateTime }) {
   const dayTracks = dates.map((date) => `minmax(0, ${getColumnWeight(date, now.date)}fr)`);
 
   return (
-    <section aria-label={t('week')} className={styles.week} style={{ gridTemplateColumns: `auto ${dayTracks.join(' ')}` }}>
+    <section
+      aria-label={t('week')}
+      className={styles.week}
+      style={{ gridTemplateColumns: `auto ${dayTracks.join(' ')}` }}
+    >
       <div className={styles.headings}>
         {dates.map((date) => (
           <h2 key={date} aria-current={date === now.date && 'date'} data-past={date < now.date}>
@@ -45,12 +54,20 @@ export function WeekGrid({ now }: { now: LocalDateTime }) {
       </div>
       <ol aria-hidden className={styles.hours}>
         {listHourStarts(hours).map((minutes) => (
-          <li key={minutes}><time>{formatShortTime(minutes)}</time></li>
+          <li key={minutes}>
+            <time>{formatShortTime(minutes)}</time>
+          </li>
         ))}
       </ol>
       <div className={styles.days}>
         {dates.map((date) => (
-          <DayColumn key={date} date={date} blocks={blocks.filter((block) => block.date === date)} hours={hours} now={now} />
+          <DayColumn
+            key={date}
+            date={date}
+            blocks={blocks.filter((block) => block.date === date)}
+            hours={hours}
+            now={now}
+          />
         ))}
       </div>
       {occurrences.length === 0 && <p className={styles.empty}>{t('empty')}</p>}

@@ -6,4 +6,5 @@ export const localeSettings = {
   uses24HourClock: getCalendars()[0].uses24hourClock ?? undefined,
 };
 
-export const { formatDate, formatTime } = createDateFormatter(localeSettings);
+export const { formatDate, formatTime, formatShortTime, formatInstant } =
+  createDateFormatter(localeSettings);

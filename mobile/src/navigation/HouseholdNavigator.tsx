@@ -18,6 +18,8 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { DeviceNameEditorScreen } from '../screens/settings/DeviceNameEditorScreen';
 import { FirstLoadScreen } from '../screens/sync/FirstLoadScreen';
 import { UnsentChangesScreen } from '../screens/sync/UnsentChangesScreen';
+import { EventSearchScreen } from '../screens/week/EventSearchScreen';
+import { WeekOverviewScreen } from '../screens/week/WeekOverviewScreen';
 import { DeviceHomeNavigator } from './DeviceHomeNavigator';
 import { renderScreenLayout } from './screenLayout';
 import { MODAL_OPTIONS, Stack, STACK_OPTIONS } from './screenOptions';
@@ -33,7 +35,8 @@ export function HouseholdNavigator() {
       <Stack.Screen
         name="DeviceHome"
         component={DeviceHomeNavigator}
-        options={{ headerShown: false }}
+        // iOS's full-screen back swipe would compete with paging between weeks.
+        options={{ headerShown: false, fullScreenGestureEnabled: false }}
       />
       <Stack.Group screenLayout={renderScreenLayout}>
         <Stack.Screen
@@ -55,6 +58,16 @@ export function HouseholdNavigator() {
           name="Household"
           component={HouseholdScreen}
           options={{ title: t('title', { ns: 'household' }) }}
+        />
+        <Stack.Screen
+          name="WeekOverview"
+          component={WeekOverviewScreen}
+          options={{ title: t('tabs.Week', { ns: 'devices' }), fullScreenGestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="EventSearch"
+          component={EventSearchScreen}
+          options={{ title: t('search.title', { ns: 'week' }) }}
         />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
         <Stack.Screen

@@ -6,6 +6,7 @@ import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { DeviceSettingsScreen } from '../screens/settings/DeviceSettingsScreen';
+import { WeekScreen } from '../screens/week/WeekScreen';
 import type { DeviceTabName, DeviceTabProps } from './types';
 
 interface DeviceTab {
@@ -25,6 +26,7 @@ const SETTINGS_TAB: DeviceTab = {
 export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
   frame: [SETTINGS_TAB],
   calendar: [
+    { name: 'Week', icon: 'calendar-outline', component: WeekScreen },
     { name: 'Lists', icon: 'list-outline', component: ListsScreen },
     { name: 'Chores', icon: 'star-outline', component: ChoresScreen, feature: 'chores' },
     { name: 'Categories', icon: 'color-palette-outline', component: CategoriesScreen },

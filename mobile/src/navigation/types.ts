@@ -30,7 +30,8 @@ export type RootStackParamList = {
   ListDetail: { listId: string };
   ListEditor: { listId?: string };
 
-  WeekOverview: { deviceId: string; date: LocalDate };
+  WeekOverview: { deviceId: string; date: LocalDate; occurrenceId?: string };
+  EventSearch: { deviceId: string };
 
   /** An existing occurrence is found by its id on one of the dates that it covers. */
   EventEditor:

@@ -16,18 +16,24 @@ import { useWeekContext } from './weekContext';
 const MIN_DETAILED_WIDTH = 90;
 
 function EventBar({ bar, occurrence }: { bar: Bar; occurrence: Occurrence }) {
-  const { eventColors, members, forecast, buttonProps, surfaceStyle } = useOccurrenceAppearance(occurrence);
+  const { eventColors, members, forecast, buttonProps, surfaceStyle } =
+    useOccurrenceAppearance(occurrence);
   const frame = getBarFrame(bar, useWeekContext().columns);
   const isWide = frame.width >= MIN_DETAILED_WIDTH;
   return (
-    <GridTouchable {...buttonProps} style={[surfaceStyle, frame, styles.bar, isWide && styles.wide]}>
+    <GridTouchable
+      {...buttonProps}
+      style={[surfaceStyle, frame, styles.bar, isWide && styles.wide]}
+    >
       <View style={styles.title}>
         <ClippedText variant="blockTitleCompact" color={eventColors.text}>
           {bar.title}
         </ClippedText>
       </View>
       {forecast && <ForecastBadge forecast={forecast} hasTemperature={isWide} />}
-      {isWide && members.length > 0 && <MemberInitials members={members} eventColors={eventColors} />}
+      {isWide && members.length > 0 && (
+        <MemberInitials members={members} eventColors={eventColors} />
+      )}
     </GridTouchable>
   );
 }
@@ -53,12 +59,21 @@ function HolidayBar({ bar }: { bar: Bar }) {
 }
 
 export function AllDayBar({ bar }: { bar: Bar }) {
-  return bar.occurrence ? <EventBar bar={bar} occurrence={bar.occurrence} /> : <HolidayBar bar={bar} />;
+  return bar.occurrence ? (
+    <EventBar bar={bar} occurrence={bar.occurrence} />
+  ) : (
+    <HolidayBar bar={bar} />
+  );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, paddingLeft: spacing.xxs },
   wide: { gap: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.xs },
   title: { flex: 1, overflow: 'hidden' },
-  holiday: { position: 'absolute', borderWidth: 1, borderColor: colors.control, borderRadius: radii.xs },
+  holiday: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderColor: colors.control,
+    borderRadius: radii.xs,
+  },
 });

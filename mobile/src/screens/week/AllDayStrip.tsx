@@ -25,7 +25,11 @@ interface AllDayPageProps {
   onFoldedChange: (isFolded: boolean) => void;
 }
 
-const AllDayPage = memo(function AllDayPage({ weekIndex, isFolded, onFoldedChange }: AllDayPageProps) {
+const AllDayPage = memo(function AllDayPage({
+  weekIndex,
+  isFolded,
+  onFoldedChange,
+}: AllDayPageProps) {
   const { t } = useTranslation('week');
   const { columns } = useWeekContext();
   const bars = useWeekBars(weekIndex);

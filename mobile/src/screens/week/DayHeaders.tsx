@@ -59,7 +59,9 @@ export function DayHeaders({ pager, onWidenColumn }: DayHeadersProps) {
     <View style={styles.headers}>
       <WeekPages
         pager={pager}
-        renderWeek={(weekIndex) => <DayHeadersPage weekIndex={weekIndex} onWidenColumn={onWidenColumn} />}
+        renderWeek={(weekIndex) => (
+          <DayHeadersPage weekIndex={weekIndex} onWidenColumn={onWidenColumn} />
+        )}
       />
     </View>
   );

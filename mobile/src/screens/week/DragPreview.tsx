@@ -21,7 +21,12 @@ interface DragPreviewProps {
 }
 
 /** Shows where the dragged event will land. */
-export function DragPreview({ layout: { week, columns, timeZone }, title, time, handle }: DragPreviewProps) {
+export function DragPreview({
+  layout: { week, columns, timeZone },
+  title,
+  time,
+  handle,
+}: DragPreviewProps) {
   const coveredDates = getCoveredDates(time, timeZone);
   const knobDate = handle === 'start' ? coveredDates.firstDate : coveredDates.lastDate;
 

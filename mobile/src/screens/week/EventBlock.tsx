@@ -17,7 +17,8 @@ export function EventBlock({ block, isDragged }: { block: Block; isDragged: bool
   const { occurrence } = block;
   const { title, location } = occurrence.event;
   const { timeZone } = useHousehold();
-  const { eventColors, members, forecast, buttonProps, surfaceStyle } = useOccurrenceAppearance(occurrence);
+  const { eventColors, members, forecast, buttonProps, surfaceStyle } =
+    useOccurrenceAppearance(occurrence);
   const frame = getBlockFrame(block, useWeekContext().columns);
   const content = planBlockContent(frame, {
     title,
@@ -27,13 +28,21 @@ export function EventBlock({ block, isDragged }: { block: Block; isDragged: bool
   });
 
   const renderDetail = (text: string | undefined) => (
-    <Text variant="blockDetail" scaling="fixed" numberOfLines={1} style={{ color: eventColors.text }}>
+    <Text
+      variant="blockDetail"
+      scaling="fixed"
+      numberOfLines={1}
+      style={{ color: eventColors.text }}
+    >
       {text}
     </Text>
   );
 
   return (
-    <GridTouchable {...buttonProps} style={[surfaceStyle, frame, content.padding, isDragged && styles.dragged]}>
+    <GridTouchable
+      {...buttonProps}
+      style={[surfaceStyle, frame, content.padding, isDragged && styles.dragged]}
+    >
       <ClippedText variant={content.titleVariant} color={eventColors.text}>
         {content.title}
       </ClippedText>
@@ -50,6 +59,13 @@ export function EventBlock({ block, isDragged }: { block: Block; isDragged: bool
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs, rowGap: 1, marginTop: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+    rowGap: 1,
+    marginTop: 1,
+  },
   dragged: { opacity: opacities.disabled },
 });

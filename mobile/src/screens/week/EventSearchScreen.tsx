@@ -1,7 +1,12 @@
 import { createEventSearch } from '@alcove/shared/calendar/eventSearch';
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
 import { useToday } from '@alcove/shared/react/calendarHooks';
-import { useHousehold, useRecords, useSyncClient, useSyncStatus } from '@alcove/shared/react/syncHooks';
+import {
+  useHousehold,
+  useRecords,
+  useSyncClient,
+  useSyncStatus,
+} from '@alcove/shared/react/syncHooks';
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +35,10 @@ function SearchResults({ query, onSelect }: SearchResultsProps) {
   const events = useRecords('event');
   const today = useToday();
   const paddingBottom = useBottomInset();
-  const searchEvents = useMemo(() => createEventSearch(copy, events, today, timeZone), [copy, events, today, timeZone]);
+  const searchEvents = useMemo(
+    () => createEventSearch(copy, events, today, timeZone),
+    [copy, events, today, timeZone],
+  );
   const rows = useMemo(() => {
     const results = searchEvents(query);
     return SECTIONS.flatMap((name) => (results[name].length > 0 ? [name, ...results[name]] : []));

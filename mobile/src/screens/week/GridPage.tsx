@@ -21,7 +21,10 @@ export const GridPage = memo(function GridPage({ weekIndex, draggedOccurrenceId 
   return (
     <>
       {dates.map((date, column) => (
-        <View key={date} style={[styles.column, columns.getFrame(column), date === today && styles.today]} />
+        <View
+          key={date}
+          style={[styles.column, columns.getFrame(column), date === today && styles.today]}
+        />
       ))}
       {blocks.map((block) => (
         <EventBlock

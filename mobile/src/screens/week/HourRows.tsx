@@ -21,7 +21,9 @@ export const HourRows = memo(function HourRows({ onPressSlot }: HourRowsProps) {
     <GridTouchable
       key={minutes}
       accessibilityHint={t('slotHint')}
-      onPress={({ nativeEvent }) => onPressSlot(columns.findColumn(nativeEvent.pageX - GUTTER_WIDTH), minutes)}
+      onPress={({ nativeEvent }) =>
+        onPressSlot(columns.findColumn(nativeEvent.pageX - GUTTER_WIDTH), minutes)
+      }
       style={styles.row}
     >
       <Text variant="blockDetail" color="secondary" scaling="fixed" style={styles.label}>
@@ -35,5 +37,10 @@ export const HourRows = memo(function HourRows({ onPressSlot }: HourRowsProps) {
 const styles = StyleSheet.create({
   row: { height: HOUR_HEIGHT, flexDirection: 'row' },
   label: { width: GUTTER_WIDTH, paddingTop: 1, paddingRight: spacing.xs, textAlign: 'right' },
-  line: { flex: 1, height: StyleSheet.hairlineWidth, marginTop: HOUR_LINE_OFFSET, backgroundColor: colors.border },
+  line: {
+    flex: 1,
+    height: StyleSheet.hairlineWidth,
+    marginTop: HOUR_LINE_OFFSET,
+    backgroundColor: colors.border,
+  },
 });

@@ -48,7 +48,9 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
   return (
     <>
       <Touchable
-        aria-label={filteredMember ? t('showing', { name: filteredMember.displayName }) : t('title')}
+        aria-label={
+          filteredMember ? t('showing', { name: filteredMember.displayName }) : t('title')
+        }
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
@@ -65,7 +67,9 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
       {isOpen && (
         <Sheet title={t('title')} onClose={() => setIsOpen(false)}>
           {renderOption(undefined, t('everyone'), <IconTile name="people-outline" />)}
-          {members.map(({ id, displayName }) => renderOption(id, displayName, <Avatar name={displayName} />))}
+          {members.map(({ id, displayName }) =>
+            renderOption(id, displayName, <Avatar name={displayName} />),
+          )}
           <View style={styles.separator} />
           <Row
             label={t('calendarSync')}
@@ -80,7 +84,18 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: sizes.touchTarget, maxWidth: '25%', alignItems: 'center', justifyContent: 'center' },
-  capsule: { maxWidth: '100%', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.round, backgroundColor: colors.accent },
+  button: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '25%',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  capsule: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
   separator: { height: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
 });

@@ -28,7 +28,14 @@ export function MemberInitials({ members, eventColors }: MemberInitialsProps) {
 
 const styles = StyleSheet.create({
   // A disc that does not fit wraps out of view instead of being cut in half.
-  row: { height: DISC_SIZE, flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 1, overflow: 'hidden' },
+  row: {
+    height: DISC_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    gap: 1,
+    overflow: 'hidden',
+  },
   disc: {
     minWidth: DISC_SIZE,
     height: DISC_SIZE,

@@ -20,8 +20,25 @@ export function NowLine() {
 }
 
 const styles = StyleSheet.create({
-  row: { position: 'absolute', left: 0, right: 0, height: DOT_SIZE, justifyContent: 'center', pointerEvents: 'none' },
-  weekLine: { height: StyleSheet.hairlineWidth, opacity: opacities.disabled, backgroundColor: colors.accent },
+  row: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: DOT_SIZE,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  weekLine: {
+    height: StyleSheet.hairlineWidth,
+    opacity: opacities.disabled,
+    backgroundColor: colors.accent,
+  },
   todayLine: { position: 'absolute', height: 2, backgroundColor: colors.accent },
-  dot: { position: 'absolute', width: DOT_SIZE, height: DOT_SIZE, borderRadius: radii.round, backgroundColor: colors.accent },
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
 });

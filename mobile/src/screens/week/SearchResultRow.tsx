@@ -8,7 +8,13 @@ import { formatDate } from '../../locales/formatting';
 import { radii, sizes, spacing } from '../../theme';
 import { describeHours } from './describeOccurrence';
 
-export function SearchResultRow({ occurrence, onPress }: { occurrence: Occurrence; onPress: () => void }) {
+export function SearchResultRow({
+  occurrence,
+  onPress,
+}: {
+  occurrence: Occurrence;
+  onPress: () => void;
+}) {
   const { event, time, firstDate } = occurrence;
   const { timeZone } = useHousehold();
   const { edge } = useEventColors(event);
@@ -30,5 +36,10 @@ export function SearchResultRow({ occurrence, onPress }: { occurrence: Occurrenc
 }
 
 const styles = StyleSheet.create({
-  edge: { width: spacing.xs, alignSelf: 'stretch', marginLeft: spacing.xxs, borderRadius: radii.round },
+  edge: {
+    width: spacing.xs,
+    alignSelf: 'stretch',
+    marginLeft: spacing.xxs,
+    borderRadius: radii.round,
+  },
 });

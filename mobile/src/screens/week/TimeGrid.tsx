@@ -52,8 +52,11 @@ export function TimeGrid({ pager, scroll, refreshControl, onReschedule }: TimeGr
   const paddingBottom = useBottomInset() + sizes.floatingClearance;
   const blocks = useWeekBlocks(weekIndex);
   const layout = { week: fromWeekIndex(weekIndex), blocks, columns, timeZone };
-  const { gesture, grab, time } = useBlockDrag(layout, scroll.controls, ({ occurrence }, droppedTime) =>
-    occurrence ? onReschedule(occurrence, droppedTime) : createEvent(droppedTime),
+  const { gesture, grab, time } = useBlockDrag(
+    layout,
+    scroll.controls,
+    ({ occurrence }, droppedTime) =>
+      occurrence ? onReschedule(occurrence, droppedTime) : createEvent(droppedTime),
   );
 
   // Reads `position` instead of `weekIndex`, so that paging does not render the hour rows again.
@@ -79,7 +82,9 @@ export function TimeGrid({ pager, scroll, refreshControl, onReschedule }: TimeGr
             <HourRows onPressSlot={createEventInSlot} />
             <WeekPages
               pager={pager}
-              renderWeek={(index) => <GridPage weekIndex={index} draggedOccurrenceId={grab?.occurrence?.id} />}
+              renderWeek={(index) => (
+                <GridPage weekIndex={index} draggedOccurrenceId={grab?.occurrence?.id} />
+              )}
             />
             {grab && time && (
               <DragPreview

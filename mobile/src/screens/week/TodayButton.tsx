@@ -7,7 +7,14 @@ import { colors, radii, sizes, spacing } from '../../theme';
 export function TodayButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation('week');
   const bottom = useBottomInset() + spacing.md + (sizes.floatingButton - sizes.button) / 2;
-  return <Button variant="secondary" label={t('today')} onPress={onPress} style={[styles.capsule, { bottom }]} />;
+  return (
+    <Button
+      variant="secondary"
+      label={t('today')}
+      onPress={onPress}
+      style={[styles.capsule, { bottom }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

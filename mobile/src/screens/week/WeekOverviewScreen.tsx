@@ -11,8 +11,18 @@ const DEFAULT_MINUTES = 10 * MINUTES_PER_HOUR;
 export function WeekOverviewScreen({ route }: StackScreenProps<'WeekOverview'>) {
   const { deviceId, date, occurrenceId } = route.params;
   const { timeZone } = useHousehold();
-  const timed = useOccurrences({ firstDate: date, lastDate: date }).filter(({ time }) => !time.allDay);
+  const timed = useOccurrences({ firstDate: date, lastDate: date }).filter(
+    ({ time }) => !time.allDay,
+  );
   const target = timed.find(({ id }) => id === occurrenceId) ?? timed[0];
-  const minutes = target ? getMinuteSpan(target.time, date, timeZone).startMinutes : DEFAULT_MINUTES;
-  return <WeekView deviceId={deviceId} initialPosition={{ date, minutes }} highlightedOccurrenceId={occurrenceId} />;
+  const minutes = target
+    ? getMinuteSpan(target.time, date, timeZone).startMinutes
+    : DEFAULT_MINUTES;
+  return (
+    <WeekView
+      deviceId={deviceId}
+      initialPosition={{ date, minutes }}
+      highlightedOccurrenceId={occurrenceId}
+    />
+  );
 }

@@ -1,4 +1,9 @@
-import { fromWeekIndex, toWeekIndex, type DateRange, type LocalDate } from '@alcove/shared/calendar/dates';
+import {
+  fromWeekIndex,
+  toWeekIndex,
+  type DateRange,
+  type LocalDate,
+} from '@alcove/shared/calendar/dates';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,7 +31,11 @@ interface WeekToolbarProps {
   children: ReactNode;
 }
 
-export function WeekToolbar({ pager: { weekIndex, showWeek }, defaultDate, children }: WeekToolbarProps) {
+export function WeekToolbar({
+  pager: { weekIndex, showWeek },
+  defaultDate,
+  children,
+}: WeekToolbarProps) {
   const { t } = useTranslation('week');
   const { DateTimePicker } = useServices();
   const [pickerDate, setPickerDate] = useState(defaultDate);
@@ -45,15 +54,27 @@ export function WeekToolbar({ pager: { weekIndex, showWeek }, defaultDate, child
 
   return (
     <View style={styles.toolbar}>
-      <Touchable aria-label={`${t('goToDate')}, ${months}`} onPress={openPicker} style={styles.months}>
+      <Touchable
+        aria-label={`${t('goToDate')}, ${months}`}
+        onPress={openPicker}
+        style={styles.months}
+      >
         <Text variant="heading" scaling="fixed" numberOfLines={1} style={styles.monthsText}>
           {months}
         </Text>
         <Icon name="chevron-down" color="accent" size={sizes.smallIcon} />
       </Touchable>
       {children}
-      <IconButton icon="chevron-back" label={t('previousWeek')} onPress={() => showWeek(weekIndex - 1)} />
-      <IconButton icon="chevron-forward" label={t('nextWeek')} onPress={() => showWeek(weekIndex + 1)} />
+      <IconButton
+        icon="chevron-back"
+        label={t('previousWeek')}
+        onPress={() => showWeek(weekIndex - 1)}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label={t('nextWeek')}
+        onPress={() => showWeek(weekIndex + 1)}
+      />
       {isPickerOpen && (
         <DateTimePicker
           mode="date"
@@ -69,6 +90,12 @@ export function WeekToolbar({ pager: { weekIndex, showWeek }, defaultDate, child
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row' },
-  months: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.md },
+  months: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+  },
   monthsText: { flexShrink: 1 },
 });

@@ -61,10 +61,13 @@ export function WeekView({ deviceId, initialPosition, highlightedOccurrenceId }:
       tempUnit,
       filteredMember,
       highlightedOccurrenceId,
-      openOccurrence: ({ id, firstDate }) => navigation.navigate('EventEditor', { occurrenceId: id, date: firstDate }),
+      openOccurrence: ({ id, firstDate }) =>
+        navigation.navigate('EventEditor', { occurrenceId: id, date: firstDate }),
       // The new event is for the filtered member, because the filter would otherwise hide it.
       createEvent: (time) =>
-        navigation.navigate('EventEditor', { draft: { time, memberIds: filteredMember ? [filteredMember.id] : [] } }),
+        navigation.navigate('EventEditor', {
+          draft: { time, memberIds: filteredMember ? [filteredMember.id] : [] },
+        }),
     }),
     [pageWidth, widenedColumn, tempUnit, filteredMember, highlightedOccurrenceId, navigation],
   );
@@ -94,7 +97,11 @@ export function WeekView({ deviceId, initialPosition, highlightedOccurrenceId }:
             scroll={scroll}
             onReschedule={(occurrence, time) => updateOccurrence(occurrence, { time })}
             refreshControl={
-              <RefreshControl refreshing={isRefreshing} onRefresh={refreshCalendars} tintColor={colors.secondary} />
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={refreshCalendars}
+                tintColor={colors.secondary}
+              />
             }
           />
         </View>

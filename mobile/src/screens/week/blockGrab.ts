@@ -1,6 +1,17 @@
 import { getMinuteSpan, type Block } from '@alcove/shared/calendar/blockLayout';
-import { addDays, MINUTES_PER_DAY, MINUTES_PER_HOUR, type DateRange } from '@alcove/shared/calendar/dates';
-import { applyDrag, createSlotTime, SNAP_MINUTES, snapMinutes, type DragHandle } from '@alcove/shared/calendar/dragTimes';
+import {
+  addDays,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  type DateRange,
+} from '@alcove/shared/calendar/dates';
+import {
+  applyDrag,
+  createSlotTime,
+  SNAP_MINUTES,
+  snapMinutes,
+  type DragHandle,
+} from '@alcove/shared/calendar/dragTimes';
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
 import type { EventTime } from '@alcove/shared/contract/events';
 import { clamp } from 'react-native-reanimated';
@@ -50,13 +61,19 @@ export function createGrab(layout: GridLayout, origin: GridPoint): Grab {
   const originColumn = columns.findColumn(origin.x);
   const originMinutes = fromGridY(origin.y);
   const date = addDays(week.firstDate, originColumn);
-  const slotMinutes = clamp(snapMinutes(originMinutes - SNAP_MINUTES), 0, MINUTES_PER_DAY - MINUTES_PER_HOUR);
+  const slotMinutes = clamp(
+    snapMinutes(originMinutes - SNAP_MINUTES),
+    0,
+    MINUTES_PER_DAY - MINUTES_PER_HOUR,
+  );
   const time = block?.occurrence.time ?? createSlotTime({ date, minutes: slotMinutes }, timeZone);
 
   // Dragging to the top or bottom of the grid must not push the start into another day.
   const { startMinutes } = getMinuteSpan(time, date, timeZone);
   const minOffset = handle !== 'end' && startMinutes >= 0 ? -startMinutes : -originMinutes;
-  const maxOffset = MINUTES_PER_DAY - (handle === 'end' ? originMinutes : Math.max(originMinutes, startMinutes + SNAP_MINUTES));
+  const maxOffset =
+    MINUTES_PER_DAY -
+    (handle === 'end' ? originMinutes : Math.max(originMinutes, startMinutes + SNAP_MINUTES));
 
   function getTimeAt({ x, y }: GridPoint): EventTime {
     const days = handle === 'body' ? columns.findColumn(x) - originColumn : 0;

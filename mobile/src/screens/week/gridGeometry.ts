@@ -1,6 +1,11 @@
 import type { Bar } from '@alcove/shared/calendar/barLayout';
 import type { Block, GridBounds } from '@alcove/shared/calendar/blockLayout';
-import { DAYS_PER_WEEK, getWeekday, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@alcove/shared/calendar/dates';
+import {
+  DAYS_PER_WEEK,
+  getWeekday,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+} from '@alcove/shared/calendar/dates';
 
 export const GUTTER_WIDTH = 44;
 export const HOUR_HEIGHT = 60;
@@ -9,7 +14,11 @@ export const HOUR_LINE_OFFSET = 8;
 export const BAR_ROW_HEIGHT = 26;
 export const BLOCK_GAP = 1;
 export const EDGE_WIDTH = 2;
-export const GRID_BOUNDS: GridBounds = { startMinutes: 0, endMinutes: MINUTES_PER_DAY, minBlockMinutes: 30 };
+export const GRID_BOUNDS: GridBounds = {
+  startMinutes: 0,
+  endMinutes: MINUTES_PER_DAY,
+  minBlockMinutes: 30,
+};
 
 /** A widened day is as wide as this many other days. */
 const WIDENED_WEIGHT = 6;

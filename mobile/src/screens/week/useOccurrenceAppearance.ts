@@ -48,6 +48,11 @@ export function useOccurrenceAppearance(occurrence: Occurrence) {
 }
 
 const styles = StyleSheet.create({
-  surface: { position: 'absolute', overflow: 'hidden', borderLeftWidth: EDGE_WIDTH, borderRadius: radii.xs },
+  surface: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderLeftWidth: EDGE_WIDTH,
+    borderRadius: radii.xs,
+  },
   highlighted: { zIndex: 1, outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.accent },
 });

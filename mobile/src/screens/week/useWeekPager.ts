@@ -21,7 +21,8 @@ export function useWeekPager(initialWeekIndex: number, pageWidth: number) {
   // Neighbouring weeks render at low priority, after the visible week has been painted.
   const paintedIndex = useDeferredValue<number | null>(weekIndex, null);
   const mountedIndexes = [weekIndex - 1, weekIndex, weekIndex + 1].filter(
-    (index) => index === weekIndex || (paintedIndex !== null && Math.abs(index - paintedIndex) <= 1),
+    (index) =>
+      index === weekIndex || (paintedIndex !== null && Math.abs(index - paintedIndex) <= 1),
   );
 
   const swipeGesture = useMemo(
