@@ -87,9 +87,11 @@ export class MediaCache {
       await (await this.database).put('files', blob, path);
     } catch (error) {
       if (error instanceof DOMException && error.name === 'QuotaExceededError') {
-        this.capacityBytes = this.files
+        const cachedBytes = this.files
           .filter((file) => deliveries.get(getMediaPath(file)) === 'cached')
           .reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+        // The retry plans again, with less room than this write needed.
+        this.capacityBytes = cachedBytes + blob.size / 2;
       }
       throw error;
     }

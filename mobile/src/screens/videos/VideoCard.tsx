@@ -1,0 +1,127 @@
+import { formatDuration } from '@alcove/shared/contract/videos';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { MediaImage } from '../../components/MediaImage';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, sizes, spacing, typography, type ColorName } from '../../theme';
+
+export interface CardState {
+  icon: IconName;
+  color: ColorName;
+  text: string;
+}
+
+interface VideoCardProps {
+  title: string;
+  detail: string;
+  state: CardState;
+  durationSec: number | null;
+  poster?: { path: string; onPress: () => void };
+  removal: { icon: IconName; label: string; onPress: () => void };
+  /** A progress bar, or the card's main action. */
+  children?: ReactNode;
+}
+
+/** The layout that an upload and the video that it becomes share. */
+export function VideoCard({
+  title,
+  detail,
+  state,
+  durationSec,
+  poster,
+  removal,
+  children,
+}: VideoCardProps) {
+  const { t } = useTranslation('videos');
+  return (
+    <View role="group" aria-label={title} style={styles.card}>
+      <View style={styles.summary}>
+        <View style={styles.thumbnail}>
+          <Icon name="film-outline" color="secondary" size={sizes.largeIcon} />
+          {poster && (
+            <Touchable
+              aria-label={t('preview')}
+              onPress={poster.onPress}
+              style={StyleSheet.absoluteFill}
+            >
+              <MediaImage path={poster.path} style={StyleSheet.absoluteFill} />
+            </Touchable>
+          )}
+          {durationSec !== null && (
+            <View style={styles.duration}>
+              {poster && <Icon name="play" size={typography.blockDetail.fontSize} />}
+              <Text variant="blockTitle" scaling="fixed">
+                {formatDuration(durationSec)}
+              </Text>
+            </View>
+          )}
+        </View>
+        <View style={styles.labels}>
+          <View style={styles.heading}>
+            <View style={styles.labels}>
+              <Text variant="bodyStrong" numberOfLines={1}>
+                {title}
+              </Text>
+              <Text variant="hint" color="secondary">
+                {detail}
+              </Text>
+            </View>
+            <IconButton color="secondary" style={styles.removal} {...removal} />
+          </View>
+          <View style={styles.state}>
+            <Icon name={state.icon} color={state.color} size={sizes.smallIcon} />
+            <Text variant="hint" color={state.color} style={styles.labels}>
+              {state.text}
+            </Text>
+          </View>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const CARD_GAP = spacing.sm + spacing.xs;
+
+const styles = StyleSheet.create({
+  card: {
+    gap: CARD_GAP,
+    marginBottom: CARD_GAP,
+    padding: CARD_GAP,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: CARD_GAP },
+  thumbnail: {
+    width: '38%',
+    aspectRatio: 3 / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.raised,
+    overflow: 'hidden',
+  },
+  duration: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.xs,
+    backgroundColor: colors.scrim,
+    pointerEvents: 'none',
+  },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  labels: { flex: 1, gap: spacing.xxs },
+  removal: { marginRight: -spacing.sm },
+  state: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
+});
