@@ -18,6 +18,8 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { DeviceNameEditorScreen } from '../screens/settings/DeviceNameEditorScreen';
 import { FirstLoadScreen } from '../screens/sync/FirstLoadScreen';
 import { UnsentChangesScreen } from '../screens/sync/UnsentChangesScreen';
+import { VideoPreviewScreen } from '../screens/videos/VideoPreviewScreen';
+import { VideoRemoteScreen } from '../screens/videos/VideoRemoteScreen';
 import { EventSearchScreen } from '../screens/week/EventSearchScreen';
 import { WeekOverviewScreen } from '../screens/week/WeekOverviewScreen';
 import { DeviceHomeNavigator } from './DeviceHomeNavigator';
@@ -101,6 +103,16 @@ export function HouseholdNavigator() {
           options={{ title: t('details', { ns: 'events' }) }}
         />
         <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
+        <Stack.Screen
+          name="VideoPreview"
+          component={VideoPreviewScreen}
+          options={{ title: t('preview', { ns: 'videos' }) }}
+        />
+        <Stack.Screen
+          name="VideoRemote"
+          component={VideoRemoteScreen}
+          options={{ title: t('remote.title', { ns: 'videos' }) }}
+        />
         <Stack.Screen name="ListEditor" component={ListEditorScreen} />
         <Stack.Screen name="ChoreEditor" component={ChoreEditorScreen} />
       </Stack.Group>

@@ -6,6 +6,7 @@ import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
 import { DeviceSettingsScreen } from '../screens/settings/DeviceSettingsScreen';
+import { VideosScreen } from '../screens/videos/VideosScreen';
 import { WeekScreen } from '../screens/week/WeekScreen';
 import type { DeviceTabName, DeviceTabProps } from './types';
 
@@ -24,7 +25,10 @@ const SETTINGS_TAB: DeviceTab = {
 };
 
 export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
-  frame: [SETTINGS_TAB],
+  frame: [
+    { name: 'Videos', icon: 'videocam-outline', component: VideosScreen, feature: 'videos' },
+    SETTINGS_TAB,
+  ],
   calendar: [
     { name: 'Week', icon: 'calendar-outline', component: WeekScreen },
     { name: 'Lists', icon: 'list-outline', component: ListsScreen },

@@ -26,6 +26,9 @@ export type RootStackParamList = {
 
   Paywall: { feature?: Feature };
 
+  VideoPreview: { videoId: string };
+  VideoRemote: { videoId: string; shouldPlay: boolean };
+
   ListsOverview: undefined;
   ListDetail: { listId: string };
   ListEditor: { listId?: string };
