@@ -37,7 +37,7 @@ async function repairSeries(writer: RecordWriter, changedSeriesIds: string[]): P
   if (!household) return;
   const seriesIds = [...new Set(changedSeriesIds)];
   const source = await readSeriesRecords(writer, seriesIds);
-  await writer.apply(
+  await writer.applyUntyped(
     seriesIds.flatMap((id) => buildSeriesRepairs(readSeries(source, id, household.timeZone))),
   );
 }
