@@ -1,7 +1,9 @@
+import type { Subscription } from '@alcove/shared/contract/tiers';
 import '@expo/metro-runtime';
 import { registerApp } from '@alcove/mobile/App';
 import { SESSION_STORAGE_KEY } from '@alcove/mobile/store/sessionStore';
 import { createBrowserServices } from './services/browserServices';
+import { storeLocalSubscription } from './services/localBilling';
 
 // The workbench and the browser tests pass `?api=…&pane=…`, and `#session=…` for a test login.
 const query = new URLSearchParams(location.search);
@@ -15,5 +17,10 @@ if (session) {
   void services.secureStore.setItem(SESSION_STORAGE_KEY, session);
   history.replaceState(null, '', location.search);
 }
+
+// Browser tests set the local Billing's tier, trial and expiry by posting its record.
+addEventListener('message', ({ data }: MessageEvent<{ subscription?: Subscription } | null>) => {
+  if (data?.subscription) void storeLocalSubscription(services.keyValueStorage, data.subscription);
+});
 
 registerApp(services);
