@@ -1,3 +1,32 @@
+CREATE TABLE "calendar_accounts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"household_id" text NOT NULL,
+	"account_key" text NOT NULL,
+	"encrypted_credentials" text NOT NULL,
+	"last_sync_at" timestamp with time zone,
+	"throttled_until" timestamp with time zone,
+	"leased_until" timestamp with time zone,
+	CONSTRAINT "calendar_accounts_account_key" UNIQUE("household_id","account_key")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_series" (
+	"calendar_id" text NOT NULL,
+	"key" text NOT NULL,
+	"digest" text NOT NULL,
+	"event_ids" text[] NOT NULL,
+	"skipped_count" integer NOT NULL,
+	CONSTRAINT "calendar_series_calendar_id_key_pk" PRIMARY KEY("calendar_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "calendars" (
+	"id" text PRIMARY KEY NOT NULL,
+	"connection_id" text NOT NULL,
+	"remote_id" text NOT NULL,
+	"name" text NOT NULL,
+	"is_shown" boolean NOT NULL,
+	"category_id" text
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"id" text PRIMARY KEY NOT NULL,
 	"type" text NOT NULL,
@@ -108,6 +137,9 @@ CREATE TABLE "weather_cache" (
 	"forecasts" jsonb
 );
 --> statement-breakpoint
+ALTER TABLE "calendar_accounts" ADD CONSTRAINT "calendar_accounts_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_series" ADD CONSTRAINT "calendar_series_calendar_id_calendars_id_fk" FOREIGN KEY ("calendar_id") REFERENCES "public"."calendars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendars" ADD CONSTRAINT "calendars_connection_id_calendar_accounts_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."calendar_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -117,6 +149,7 @@ ALTER TABLE "records" ADD CONSTRAINT "records_household_id_households_id_fk" FOR
 ALTER TABLE "trials" ADD CONSTRAINT "trials_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "calendars_connection_id_index" ON "calendars" USING btree ("connection_id");--> statement-breakpoint
 CREATE INDEX "invites_household_id_index" ON "invites" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "media_household_id_index" ON "media" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "media_status_index" ON "media" USING btree ("status");--> statement-breakpoint

@@ -9,6 +9,7 @@ export const CALENDAR_PROVIDERS = ['google', 'apple', 'outlook', 'caldav', 'link
 export type OAuthProvider = (typeof OAUTH_PROVIDERS)[number];
 export type CalendarProvider = (typeof CALENDAR_PROVIDERS)[number];
 
+export const MAX_CONNECTIONS_PER_HOUSEHOLD = 30;
 /** Where the server's OAuth callback sends the browser, which hands the response to the app. */
 export const OAUTH_RETURN_URL = 'alcove://calendar-oauth';
 /** The server abandons a sync after this long. */
@@ -26,6 +27,7 @@ const calendarErrorCodeSchema = z.enum([
   'calendar_not_caldav',
   'calendar_incomplete',
   'calendar_too_large',
+  'calendar_provider_not_configured',
 ]);
 export type CalendarErrorCode = z.infer<typeof calendarErrorCodeSchema>;
 
@@ -144,7 +146,9 @@ export const chooseCalendarEndpoint = defineEndpoint({
   path: '/calendar-connections/:id/calendars/:calendarId',
   roles: MEMBER_ROLES,
   params: idParamsSchema.extend({ calendarId: idSchema }),
-  body: calendarChoiceSchema.partial(),
+  body: calendarChoiceSchema
+    .partial()
+    .refine((choice) => Object.keys(choice).length > 0, nameRule('hasField')),
 });
 
 export const disconnectCalendarEndpoint = defineEndpoint({

@@ -1,0 +1,13 @@
+/** Bounds the work that one series or zone definition can demand. */
+export class StepBudget {
+  private stepCount = 0;
+
+  constructor(private readonly maxStepCount: number) {}
+
+  spendSteps(stepCount: number): void {
+    this.stepCount += stepCount;
+    if (this.stepCount > this.maxStepCount) {
+      throw new RangeError(`expansion exceeds ${this.maxStepCount} steps`);
+    }
+  }
+}
