@@ -18,7 +18,8 @@ if (!(await which('ffmpeg', { nothrow: true }))) {
   console.warn('ffmpeg is not on PATH. Everything works except sending videos.');
 }
 
-const standIns = await startStandIns();
+// Connections store the calendar stand-in's address, so its port is the same on every run.
+const standIns = await startStandIns({ calendarPort: workbenchPort + 4 });
 const server = await startDevServer({
   ...standIns.serverOptions,
   settings: {

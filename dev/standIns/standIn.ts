@@ -3,6 +3,8 @@ import type { DevServerOptions } from '../server/devServer';
 /** A switch that the workbench shows as a menu. */
 export interface Control {
   label: string;
+  /** What to type into the app to reach the stand-in. */
+  hint?: string;
   options: readonly string[];
   getValue(): string | Promise<string>;
   setValue(value: string): void | Promise<void>;

@@ -1,4 +1,5 @@
 import type { DevServerOptions } from '../server/devServer';
+import { startCalendarProviders } from './calendars/calendarProviders';
 import { startForecastServer } from './forecastServer';
 import type { StandIn } from './standIn';
 
@@ -14,8 +15,9 @@ function mergeServerOptions(standIns: StandIn[]): DevServerOptions {
 }
 
 /** Starts the stand-in of every outside service, for the workbench and the browser tests. */
-export async function startStandIns() {
+export async function startStandIns({ calendarPort = 0 } = {}) {
   const standInsByName = {
+    calendars: await startCalendarProviders(calendarPort),
     forecasts: await startForecastServer(),
   };
   const standIns = Object.values<StandIn>(standInsByName);

@@ -4,5 +4,5 @@ export interface WorkbenchState {
   apiUrl: string;
   phoneOrigin: string;
   inbox: MailMessage[];
-  controls: { label: string; options: readonly string[]; value: string }[];
+  controls: { label: string; hint?: string; options: readonly string[]; value: string }[];
 }

@@ -29,6 +29,11 @@ const configSchema = z.object({
   GOOGLE_CLIENT_SECRET: z.string().optional(),
   MICROSOFT_CLIENT_ID: z.string().optional(),
   MICROSOFT_CLIENT_SECRET: z.string().optional(),
+  /** Calendar hosts, as `name` or `name:port`, that may be on a private network or use plain HTTP. */
+  CALENDAR_ALLOWED_HOSTS: z
+    .string()
+    .transform((hosts) => hosts.toLowerCase().split(/[\s,]+/))
+    .default([]),
 });
 
 export type Config = z.infer<typeof configSchema>;

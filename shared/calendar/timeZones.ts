@@ -43,14 +43,17 @@ export function toLocalDateTime(instantMs: number, timeZone: string): LocalDateT
  * Resolves clock changes as RFC 5545 does: a repeated time means its first instant, and a skipped
  * time uses the offset from before the change (02:30 becomes 03:30).
  */
-export function toInstantMs({ date, minutes }: LocalDateTime, timeZone: string): number {
-  const localMs = Date.parse(date) + Math.round(minutes * MINUTE_MS);
+export function resolveLocalMs(localMs: number, timeZone: string): number {
   const earlierOffsetMs = getOffsetMs(localMs - DAY_MS, timeZone);
   const laterOffsetMs = getOffsetMs(localMs + DAY_MS, timeZone);
   const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
     (offsetMs) => getOffsetMs(localMs - offsetMs, timeZone) === offsetMs,
   );
   return localMs - (validOffsetMs ?? earlierOffsetMs);
+}
+
+export function toInstantMs({ date, minutes }: LocalDateTime, timeZone: string): number {
+  return resolveLocalMs(Date.parse(date) + Math.round(minutes * MINUTE_MS), timeZone);
 }
 
 /** Converts `HH:mm` to minutes from 00:00. */

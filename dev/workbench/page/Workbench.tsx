@@ -57,18 +57,21 @@ export function Workbench() {
           </p>
         ))}
         <h2>Server</h2>
-        {state.controls.map(({ label, options, value }) => (
-          <label key={label}>
-            {label}
-            <select
-              value={value}
-              onChange={(event) => setControl({ label, value: event.target.value })}
-            >
-              {options.map((option) => (
-                <option key={option}>{option}</option>
-              ))}
-            </select>
-          </label>
+        {state.controls.map(({ label, hint, options, value }) => (
+          <div key={label}>
+            <label>
+              {label}
+              <select
+                value={value}
+                onChange={(event) => setControl({ label, value: event.target.value })}
+              >
+                {options.map((option) => (
+                  <option key={option}>{option}</option>
+                ))}
+              </select>
+            </label>
+            {hint && <small>{hint}</small>}
+          </div>
         ))}
         <h2>Phone</h2>
         {Object.entries(SWITCH_LABELS).map(([name, label]) => (

@@ -1,6 +1,7 @@
 import type { Services } from '../services/services';
 import { createAuthRoutes } from './auth';
 import { createBillingRoutes } from './billing';
+import { createCalendarConnectionRoutes } from './calendarConnections';
 import { createDeviceRoutes } from './devices';
 import { createHealthRoutes } from './health';
 import { createHolidayRoutes } from './holidays';
@@ -19,6 +20,7 @@ const ROUTE_FACTORIES = [
   createSyncRoutes,
   createAuthRoutes,
   createBillingRoutes,
+  createCalendarConnectionRoutes,
   createDeviceRoutes,
   createHealthRoutes,
   createHolidayRoutes,

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../config';
 import type { WakeableJobQueue } from '../jobs/WakeableJobQueue';
 import type { PurchaseVerifier } from './billing/purchaseVerifier';
+import type { ProviderUrls } from './calendars/providers/providerUrls';
 import type { Database } from './database/database';
 import type { LiveBus } from './live/LiveBus';
 import type { Mailer } from './mail/mailer';
@@ -15,6 +16,8 @@ export interface ServerOptions {
   mailer: Mailer;
   /** Null when no store is connected. */
   purchaseVerifier: PurchaseVerifier | null;
+  /** Replaces the calendar providers' public addresses. */
+  calendarProviderUrls?: ProviderUrls;
   migrationsDirectory: string;
   /** The built wall page. */
   displayDirectory: string;

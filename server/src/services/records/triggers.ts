@@ -1,3 +1,7 @@
+import {
+  categoryRestorationTrigger,
+  connectionRemovalTrigger,
+} from '../calendars/calendarTriggers';
 import { choreCheckTrigger } from '../chores/choreCheckTrigger';
 import { deviceRemovalTrigger } from '../devices/deviceRemovalTrigger';
 import { outsideEventTrigger } from '../events/outsideEventTrigger';
@@ -10,7 +14,9 @@ import type { RecordTrigger } from './RecordWriter';
 
 export const RECORD_TRIGGERS: readonly RecordTrigger[] = [
   albumDeletionTrigger,
+  categoryRestorationTrigger,
   choreCheckTrigger,
+  connectionRemovalTrigger,
   deviceRemovalTrigger,
   eventPlaceTrigger,
   memberTrigger,
