@@ -1,11 +1,8 @@
 import { getWeekday } from '@alcove/shared/calendar/dates';
 import type { Chore } from '@alcove/shared/chores/choreChart';
-import type { Change } from '@alcove/shared/contract/changes';
 import { choreResource } from '@alcove/shared/contract/chores';
-import type { FieldsOf } from '@alcove/shared/contract/resources';
 import { useToday } from '@alcove/shared/react/calendarHooks';
 import { useRecords, useSyncClient } from '@alcove/shared/react/syncHooks';
-import { buildUpdateChanges } from '@alcove/shared/sync/updates';
 import { sortByText } from '@alcove/shared/text/names';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
@@ -20,52 +17,38 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { WeekdayPicker } from '../../components/WeekdayPicker';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useEditorScreen } from '../../hooks/useEditorScreen';
-import { useSubmitChanges } from '../../hooks/useSubmitChanges';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { PointsStepper } from './PointsStepper';
 
 export function ChoreEditorScreen({ route: { params } }: StackScreenProps<'ChoreEditor'>) {
   const { t } = useTranslation('chores');
-  const { actorId, copy, createId } = useSyncClient();
+  const { actorId, copy } = useSyncClient();
   const members = sortByText(useRecords('member'), ({ displayName }) => displayName);
   const today = useToday();
-  const submitChanges = useSubmitChanges();
-  const confirm = useConfirm();
   const creation = 'draft' in params ? params : undefined;
   const [chore] = useState(() =>
     'choreId' in params ? copy.get('chore', params.choreId) : undefined,
   );
   const defaults = { title: '', assigneeId: actorId, days: [getWeekday(today)], points: 1 };
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(choreResource.fields),
     defaultValues: chore ?? { ...defaults, ...creation?.draft },
   });
+  const { control, formState } = form;
   const assignee = useController({ control, name: 'assigneeId' });
   const days = useController({ control, name: 'days' });
   const points = useController({ control, name: 'points' });
-  const closeEditor = useEditorScreen({
+  const { confirmDeletion } = useRecordEditor('chore', {
     title: t(chore ? 'edit' : 'new'),
-    isDirty: formState.isDirty,
-    onSave: handleSubmit(saveChore),
+    form,
+    record: chore,
+    newId: creation?.draftId,
   });
 
-  async function saveChore(fields: FieldsOf<'chore'>) {
-    const changes: Change[] = chore
-      ? buildUpdateChanges('chore', chore, fields)
-      : [{ resource: 'chore', id: creation?.draftId ?? createId(), action: 'create', fields }];
-    if (await submitChanges(changes)) closeEditor();
-  }
-
-  async function deleteChore({ id, title }: Chore) {
-    const isConfirmed = await confirm({
-      title: t('deleteTitle', { title }),
-      message: t('deleteMessage'),
-    });
-    if (isConfirmed && (await submitChanges([{ resource: 'chore', id, action: 'delete' }])))
-      closeEditor();
+  function deleteChore({ title }: Chore) {
+    return confirmDeletion({ title: t('deleteTitle', { title }), message: t('deleteMessage') });
   }
 
   return (

@@ -1,9 +1,7 @@
-import type { Change } from '@alcove/shared/contract/changes';
 import { LIST_KINDS, listResource } from '@alcove/shared/contract/lists';
-import type { FieldsOf, RecordOf } from '@alcove/shared/contract/resources';
+import type { RecordOf } from '@alcove/shared/contract/resources';
 import { getSortedItems } from '@alcove/shared/lists/positions';
 import { useSyncClient } from '@alcove/shared/react/syncHooks';
-import { buildUpdateChanges } from '@alcove/shared/sync/updates';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -13,43 +11,30 @@ import { FormGroup } from '../../components/FormGroup';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useEditorScreen } from '../../hooks/useEditorScreen';
-import { useSubmitChanges } from '../../hooks/useSubmitChanges';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { StackScreenProps } from '../../navigation/types';
 
 export function ListEditorScreen({ route }: StackScreenProps<'ListEditor'>) {
   const { t } = useTranslation(['lists', 'common']);
-  const { copy, createId } = useSyncClient();
-  const submitChanges = useSubmitChanges();
-  const confirm = useConfirm();
+  const { copy } = useSyncClient();
   const { listId } = route.params;
   const [list] = useState(() => (listId ? copy.get('list', listId) : undefined));
   const form = useForm({
     resolver: zodResolver(listResource.fields),
     defaultValues: { name: list?.name ?? '', kind: list?.kind ?? 'shopping' },
   });
-  const closeEditor = useEditorScreen({
+  const { confirmDeletion } = useRecordEditor('list', {
     title: t(list ? 'edit' : 'new'),
-    isDirty: form.formState.isDirty,
-    onSave: form.handleSubmit(saveList),
+    form,
+    record: list,
   });
 
-  async function saveList(fields: FieldsOf<'list'>) {
-    const changes: Change[] = list
-      ? buildUpdateChanges('list', list, fields)
-      : [{ resource: 'list', id: createId(), action: 'create', fields }];
-    if (await submitChanges(changes)) closeEditor();
-  }
-
-  async function deleteList({ id, name }: RecordOf<'list'>) {
+  function deleteList({ id, name }: RecordOf<'list'>) {
     const count = getSortedItems(copy.list('listItem'), id).length;
-    const isConfirmed = await confirm({
+    return confirmDeletion({
       title: t('deleteTitle', { name }),
       message: t('deleteMessage', { count }),
     });
-    if (isConfirmed && (await submitChanges([{ resource: 'list', id, action: 'delete' }])))
-      closeEditor();
   }
 
   return (
