@@ -58,6 +58,14 @@ const config: ExpoConfig = {
         cameraPermission: false,
       },
     ],
+    [
+      'expo-media-library',
+      {
+        savePhotosPermission: 'Alcove saves the photos that you download to your library.',
+        // Saving needs none of Android's permissions to read media.
+        granularPermissions: [],
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

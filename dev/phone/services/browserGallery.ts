@@ -17,4 +17,14 @@ export const browserGallery: Gallery = {
       durationSec: duration && Number.isFinite(duration) ? duration : null,
     }));
   },
+
+  requestSavePermission: () => Promise.resolve(!isSwitchEnabled('photoPermissionDenied')),
+
+  async savePhoto({ url, headers, fileName }) {
+    const response = await fetch(url, { headers });
+    if (!response.ok) throw new Error(`download failed with status ${response.status}`);
+    const href = URL.createObjectURL(await response.blob());
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    URL.revokeObjectURL(href);
+  },
 };

@@ -6,6 +6,7 @@ import { MediaCache } from './cache/MediaCache';
 import { MediaCacheContext } from './cache/mediaCacheHooks';
 import { resetFrame, useFrameStore } from './frameStore';
 import { PausedBadge } from './PausedBadge';
+import { useFramePhotos, usePhotoArrivals } from './photos/photoHooks';
 import { createPlaybackReporter } from './playback/playbackReporter';
 import { subscribeToRemoteCommands } from './playback/remoteCommands';
 import { RequestedVideo } from './playback/RequestedVideo';
@@ -20,8 +21,10 @@ function FrameContent() {
   const isSlideshowRunning = !useIsAsleep() && !isPaused && !request;
   const [sendReport] = useState(() => createPlaybackReporter(client.api));
 
-  const assignedSlides = useAssignedSlides();
-  useSlideLoop(assignedSlides);
+  const photos = useFramePhotos();
+  const assignedSlides = useAssignedSlides(photos);
+  useSlideLoop(assignedSlides, { isComplete: photos !== undefined });
+  usePhotoArrivals(isSlideshowRunning);
   useVideoArrivals(assignedSlides, isSlideshowRunning);
   useEffect(() => subscribeToRemoteCommands(client), [client]);
 

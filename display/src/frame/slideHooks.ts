@@ -1,23 +1,36 @@
+import type { Photo } from '@alcove/shared/contract/photos';
 import { useRecords, useSyncClient, useSyncStatus } from '@alcove/shared/react/syncHooks';
 import { useEffect, useMemo } from 'react';
 import { useDeliveries, useMediaCache } from './cache/mediaCacheHooks';
 import { setSlides, useFrameStore } from './frameStore';
-import { createVideoSlide, getSlideDelivery, sortNewestFirst, type Slide } from './slides';
+import {
+  createPhotoSlide,
+  createVideoSlide,
+  getSlideDelivery,
+  sortNewestFirst,
+  type Slide,
+} from './slides';
 
 /** Returns everything that was sent to this frame, newest first. */
-export function useAssignedSlides(): Slide[] {
+export function useAssignedSlides(photos: Photo[] | undefined): Slide[] {
   const { actorId } = useSyncClient();
   const videos = useRecords('video');
   return useMemo(() => {
     const ownVideos = videos.filter(
       ({ deviceId, status }) => deviceId === actorId && status === 'ready',
     );
-    return sortNewestFirst(ownVideos.map(createVideoSlide));
-  }, [actorId, videos]);
+    return sortNewestFirst([
+      ...ownVideos.map(createVideoSlide),
+      ...(photos ?? []).map(createPhotoSlide),
+    ]);
+  }, [actorId, photos, videos]);
 }
 
 /** Caches `assignedSlides`, and keeps the loop equal to those of them that can be shown now. */
-export function useSlideLoop(assignedSlides: Slide[]): void {
+export function useSlideLoop(
+  assignedSlides: Slide[],
+  { isComplete }: { isComplete: boolean },
+): void {
   const cache = useMediaCache();
   const deliveries = useDeliveries();
   const isOffline = useSyncStatus((status) => status.isOffline);
@@ -25,8 +38,9 @@ export function useSlideLoop(assignedSlides: Slide[]): void {
 
   // `isOffline` is a dependency so that downloads resume as soon as the connection does.
   useEffect(() => {
-    cache.setFiles(assignedSlides.flatMap(({ files }) => files));
-  }, [cache, assignedSlides, isOffline]);
+    // An incomplete list would evict the cached photos.
+    if (isComplete) cache.setFiles(assignedSlides.flatMap(({ files }) => files));
+  }, [cache, assignedSlides, isComplete, isOffline]);
 
   useEffect(() => {
     const isAvailable = (slide: Slide) => {

@@ -1,11 +1,13 @@
 import { MEGABYTE } from '@alcove/shared/contract/limits';
 import { getMediaPath } from '@alcove/shared/contract/media';
+import { FRAME_FILE_NAME, type Photo } from '@alcove/shared/contract/photos';
 import type { RecordOf } from '@alcove/shared/contract/resources';
 import { POSTER_FILE_NAME, VIDEO_FILE_NAME } from '@alcove/shared/contract/videos';
 import type { Deliveries } from './cache/MediaCache';
 import type { SizedFile } from './cache/selectCachedFiles';
 
 const ESTIMATED_POSTER_BYTES = MEGABYTE / 10;
+const ESTIMATED_PHOTO_BYTES = MEGABYTE / 2;
 
 interface SlideBase {
   id: string;
@@ -14,7 +16,12 @@ interface SlideBase {
   files: [SizedFile, ...SizedFile[]];
 }
 
-export type Slide = SlideBase & { kind: 'video'; video: RecordOf<'video'> };
+export type Slide = SlideBase & ({ kind: 'photo' } | { kind: 'video'; video: RecordOf<'video'> });
+
+export function createPhotoSlide({ id, createdAt }: Photo): Slide {
+  const file = { id, fileName: FRAME_FILE_NAME, sizeBytes: ESTIMATED_PHOTO_BYTES };
+  return { kind: 'photo', id, createdAt, files: [file] };
+}
 
 export function createVideoSlide(video: RecordOf<'video'>): Slide {
   const { id, mediaId, createdAt, sizeBytes } = video;

@@ -1,5 +1,8 @@
 import { useIsHouseholdLoaded, useRecord, useSyncClient } from '@alcove/shared/react/syncHooks';
 import { useTranslation } from 'react-i18next';
+import { AlbumEditorScreen } from '../screens/albums/AlbumEditorScreen';
+import { PhotoEditorScreen } from '../screens/albums/PhotoEditorScreen';
+import { PhotoGridScreen } from '../screens/albums/PhotoGridScreen';
 import { useSessionUserRefresh } from '../hooks/useSessionUserRefresh';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
 import { ChoreEditorScreen } from '../screens/chores/ChoreEditorScreen';
@@ -72,6 +75,7 @@ export function HouseholdNavigator() {
           options={{ title: t('search.title', { ns: 'week' }) }}
         />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+        <Stack.Screen name="PhotoGrid" component={PhotoGridScreen} />
         <Stack.Screen
           name="ChoresOverview"
           component={ChoresScreen}
@@ -114,6 +118,8 @@ export function HouseholdNavigator() {
           options={{ title: t('remote.title', { ns: 'videos' }) }}
         />
         <Stack.Screen name="ListEditor" component={ListEditorScreen} />
+        <Stack.Screen name="AlbumEditor" component={AlbumEditorScreen} />
+        <Stack.Screen name="PhotoEditor" component={PhotoEditorScreen} />
         <Stack.Screen name="ChoreEditor" component={ChoreEditorScreen} />
       </Stack.Group>
     </Stack.Navigator>

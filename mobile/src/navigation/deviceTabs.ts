@@ -2,6 +2,7 @@ import type { DeviceType } from '@alcove/shared/contract/roles';
 import type { Feature } from '@alcove/shared/contract/tiers';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
+import { AlbumsScreen } from '../screens/albums/AlbumsScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -26,6 +27,7 @@ const SETTINGS_TAB: DeviceTab = {
 
 export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
   frame: [
+    { name: 'Albums', icon: 'images-outline', component: AlbumsScreen, feature: 'albums' },
     { name: 'Videos', icon: 'videocam-outline', component: VideosScreen, feature: 'videos' },
     SETTINGS_TAB,
   ],

@@ -2,6 +2,7 @@ import type { LocalDate } from '@alcove/shared/calendar/dates';
 import type { EventDetails } from '@alcove/shared/contract/events';
 import type { FieldsOf } from '@alcove/shared/contract/resources';
 import type { Feature } from '@alcove/shared/contract/tiers';
+import type { PhotoSource } from '@alcove/shared/photos/photoSources';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -42,6 +43,10 @@ export type RootStackParamList = {
   CategoryEditor: { categoryId?: string; draftId?: string };
 
   CalendarSync: undefined;
+
+  AlbumEditor: { albumId: string } | { deviceId: string };
+  PhotoGrid: { source: PhotoSource };
+  PhotoEditor: { source: PhotoSource; photoId: string };
 
   ChoresOverview: undefined;
   ChoreEditor: { choreId: string } | { draft: Partial<FieldsOf<'chore'>>; draftId?: string };

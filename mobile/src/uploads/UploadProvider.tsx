@@ -33,6 +33,9 @@ function createUploadQueue(services: AppServices, client: SyncClient): UploadQue
     storage: services.keyValueStorage,
     ownerKey: `${client.householdId}/${client.actorId}`,
     createId: client.createId,
+    async flushTargets() {
+      if (client.status.getState().pendingCount > 0) await client.synchronize();
+    },
     onUploaded: () => client.synchronize(),
     onFailed(error) {
       if (error instanceof ApiError) openPaywallForError(error);

@@ -20,6 +20,8 @@ interface UploadQueueOptions {
   /** Scopes the storage keys, so one user's files are never sent as another's. */
   ownerKey: string;
   createId: () => string;
+  /** Awaited before each part, because a target can be an album whose creation is still queued. */
+  flushTargets?: () => Promise<void>;
   /** The upload stays listed until this resolves, so that its result can replace it seamlessly. */
   onUploaded: (upload: Upload) => Promise<void>;
   onFailed: (error: unknown) => void;
@@ -108,6 +110,7 @@ export class UploadQueue {
 
   private async sendPart(upload: Upload, signal: AbortSignal): Promise<void> {
     const { id, sizeBytes } = upload;
+    await this.options.flushTargets?.();
     const { status, receivedBytes } = await sendNextPart(upload, {
       ...this.options,
       signal,

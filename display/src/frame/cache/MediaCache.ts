@@ -8,7 +8,7 @@ import {
 import { RetryingTask } from '@alcove/shared/sync/RetryingTask';
 import { createStore } from 'zustand/vanilla';
 import { downloadFile } from './downloadFile';
-import { openMediaDatabase, type MediaDatabase } from './mediaDatabase';
+import { openMediaDatabase, type MediaDatabase, type PhotoList } from './mediaDatabase';
 import { selectCachedFiles, type SizedFile } from './selectCachedFiles';
 
 const MAX_CAPACITY_BYTES = 2000 * MEGABYTE;
@@ -44,6 +44,15 @@ export class MediaCache {
     if (blob) return URL.createObjectURL(blob);
     const { url } = await this.api.call(createMediaLinkEndpoint, { params });
     return this.api.baseUrl + url;
+  }
+
+  async readPhotoList(): Promise<PhotoList> {
+    const list = await (await this.database).get('photoList', 'current');
+    return list ?? { version: '', photos: [] };
+  }
+
+  async writePhotoList(list: PhotoList): Promise<void> {
+    await (await this.database).put('photoList', list, 'current');
   }
 
   stop(): void {

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
@@ -6,6 +6,7 @@ import {
   type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import type { Gallery, PickedFile } from '../gallery';
 
 const PICKER_OPTIONS = {
@@ -33,5 +34,20 @@ export const nativeGallery: Gallery = {
       shouldDownloadFromNetwork: true,
     });
     return assets?.map(toPickedFile) ?? [];
+  },
+
+  async requestSavePermission() {
+    const writeOnly = true;
+    return (await requestPermissionsAsync(writeOnly, [])).granted;
+  },
+
+  async savePhoto({ url, headers, fileName }) {
+    const file = new File(Paths.cache, fileName);
+    try {
+      await File.downloadFileAsync(url, file, { headers, idempotent: true });
+      await Asset.create(file.uri);
+    } finally {
+      if (file.exists) file.delete();
+    }
   },
 };
