@@ -1,0 +1,79 @@
+import type { CommandOf } from '../../commands';
+import type { SentenceContext } from '../../context';
+import { mergeSchedules } from '../../schedules';
+import {
+  ADD_VERB,
+  FOREIGN_COMMAND,
+  PLAN_STATEMENT,
+  REMIND_PHRASE,
+  SCHEDULE_VERB,
+} from '../../vocabulary/phrases';
+import { compilePattern } from '../../vocabulary/terms';
+import { parseEventDetails } from '../eventDetails';
+import { mentionsCalendar, mentionsEvent } from '../eventSearch';
+import { extractMembers } from '../mentions';
+import type { FollowUp, IntentParser, Sentence } from '../sentence';
+import { capitalizeText, listKeywords } from '../text';
+import { hasUnsupportedRepeat } from '../time/repeats';
+
+const REMINDER = compilePattern`^${REMIND_PHRASE}\b|\bremind (?:me|us)\b|^wake (?:me|us)\b|^schedule\b`;
+const COMMAND = compilePattern`^\s*(?:${ADD_VERB}|${SCHEDULE_VERB}|new)\b`;
+const FOREIGN_REQUEST = compilePattern`^${FOREIGN_COMMAND}\b`;
+const PLAN = compilePattern`^[\s,]*${PLAN_STATEMENT}\b`;
+/** Marks small talk that happens to name a day: "see you tomorrow", "today was long". */
+const REMARK =
+  /\b(?:you|your|was|were|had|went|happy(?! hour)|love|hate|hope|wish|feel(?:ing|s)?|tired|tgif|can'?t wait)\b|^\s*(?:i|it|it'?s|that|this|good|nice|great|what)\b(?! friday)|\b(?:is|be|have) (?:a |an |so |such a |very |really |too )*(?:good|bad|nice|great|long|fun|hot|cold|busy|boring|beautiful|lovely|another)\b/i;
+const RENAME =
+  /^(?:(?:call|name|title|rename) (?:it|that)(?: to)?|change the (?:title|name) to|called) (.+)/i;
+
+/** Decides whether a sentence asks for an event. A date alone is not enough. */
+function isEventRequest(
+  { text, remainder, schedule, isDated, hasForeignTopic }: Sentence,
+  today: string,
+): boolean {
+  if (REMINDER.test(text)) return true;
+  if (FOREIGN_REQUEST.test(text)) return false;
+  const isStated = COMMAND.test(remainder) || PLAN.test(remainder);
+  if (mentionsCalendar(text)) return isStated || (isDated && !hasForeignTopic);
+  if (!isDated)
+    return isStated && mentionsEvent(text) && !hasForeignTopic && !/\bplay\b/i.test(text);
+  if (hasForeignTopic && !mentionsEvent(text) && !(schedule.date && schedule.startTime))
+    return false;
+  const isPast = schedule.date !== undefined && (schedule.endDate ?? schedule.date) < today;
+  const isAppointment = mentionsEvent(text) && schedule.startTime !== undefined;
+  return isStated || (!isPast && (isAppointment || !REMARK.test(remainder)));
+}
+
+export const parseAddEvent: IntentParser = (sentence, context) => {
+  const { text, schedule, remainder } = sentence;
+  if (!isEventRequest(sentence, context.today)) return undefined;
+  if (hasUnsupportedRepeat(text)) return { intent: 'note', name: 'unsupportedRepeat' };
+  return { intent: 'addEvent', schedule, ...parseEventDetails(remainder, context) };
+};
+
+/** "Make it 4pm", "at the library", "for Leo", "call it check-up". */
+export function amendAddEvent(
+  command: CommandOf<'addEvent'>,
+  followUp: FollowUp,
+  context: SentenceContext,
+) {
+  const newTitle = RENAME.exec(followUp.text)?.[1];
+  if (newTitle) return { ...command, title: capitalizeText(newTitle) };
+
+  const details = parseEventDetails(followUp.remainder, context);
+  const otherWords = listKeywords(
+    extractMembers(details.title.replace(/^(?:at|in) .*/i, ''), context).remainder,
+  );
+  const isTitle = followUp.missingPart === 'title' && details.title !== '';
+  if (otherWords.length > 0 && !isTitle) return undefined;
+  return {
+    ...command,
+    title: isTitle ? details.title : command.title,
+    schedule: mergeSchedules(command.schedule, followUp.schedule),
+    location: details.location ?? command.location,
+    categoryId: details.title
+      ? (command.categoryId ?? details.categoryId)
+      : (details.categoryId ?? command.categoryId),
+    memberIds: [...new Set([...command.memberIds, ...details.memberIds])],
+  };
+}

@@ -1,0 +1,23 @@
+import type { Command, Topic } from '../commands';
+import type { SentenceContext } from '../context';
+import { parseClauses } from './clauses';
+import { parseFollowUp } from './followUps';
+
+interface Interpretation {
+  /** Empty when the message is not understood. */
+  commands: Command[];
+  /** The topic that the message answers or corrects. */
+  continuedTopic?: Topic;
+}
+
+/** The interpreter's entry point. It reads no database and has no effects. */
+export function interpretMessage(
+  message: string,
+  topics: readonly Topic[],
+  context: SentenceContext,
+): Interpretation {
+  const commands = parseClauses(message, context);
+  if (commands[0]?.intent === 'note') return { commands };
+  const followUp = parseFollowUp(message, topics, commands.length > 0, context);
+  return followUp ? { commands: [followUp.command], continuedTopic: followUp.topic } : { commands };
+}

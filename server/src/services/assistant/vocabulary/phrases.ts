@@ -1,0 +1,127 @@
+import { defineTerms } from './terms';
+
+export const WAKE_NAME = defineTerms('alcove, alexa, olly, siri, google, cortana, assistant, pda');
+export const HESITATION = defineTerms('u+m+, u+h+m?, erm?(?= [^v]), hm+, (?<!do )you know(?=,)');
+
+/** Words before a request that add nothing to it. */
+export const OPENER = defineTerms(`
+  hey, hi, hello, ok, okay, so, oh, well(?![ -](?:child|visit|check|baby)), alright, yeah, also, and,
+  then, now, just, like, quick(?:ly| question), kindly, maybe, btw, fyi, go ahead and,
+  (?:can|could|will|would) (?:you|u|ya)(?: mind)?, i (?:need|want|would like) you to, i'?d like you to,
+  help me(?: to)?, be sure to, do me a favou?r and, is it possible to, i was wondering if you could`);
+
+/** Adds nothing when a command verb follows. */
+export const WISH = defineTerms(`
+  (?:i|we) (?:want|would like|wish) to, (?:i|we)'?d like to, i wanna, (?:can|could|may) (?:i|we),
+  let'?s, let us, (?:i |we )?need to(?= add| put| set| create| make an? (?:new|list)| see| know| move| cancel| resched)`);
+
+export const CLOSER = defineTerms(
+  'thanks, thank you, thx, for me, for us, ok, okay, will you, would you, if you can',
+);
+
+export const ADD_VERB = defineTerms(`
+  add, put, include, insert, append, stick, throw, pop, toss, write, jot, note, enter, place, save`);
+export const SCHEDULE_VERB = defineTerms(`
+  schedule, book(?! club| fair| report| group| sale| signing| swap| launch), set ?up, set, create, make(?= an? | new| appointment| reminder),
+  plan, arrange, organi[sz]e, pencil, block(?! party), mark(?= (?:it|this|that|the|my|down|next|on|in|as|off)\\b|\\s*\\n)`);
+export const MOVE_VERB = defineTerms(
+  'move, reschedule, postpone, push, shift, bump, delay, change, switch, bring',
+);
+export const DELETE_VERB = defineTerms(
+  'delete, cancel, remove, erase, clear, scrap, unschedule, call off, get rid of',
+);
+export const CHECK_VERB = defineTerms('tick, check, cross, mark, scratch, strike');
+
+export const REMINDER_NOUN = defineTerms('reminders?, alerts?, alarms?, notifications?');
+export const REMIND_PHRASE = defineTerms(`
+  remind(?: me| us)?, (?:alert|notify|ping|nudge) (?:me|us), remember, (?:don'?t|do not) (?:let (?:me|us) )?forget,
+  (?:i )?(?:want|need|would like) to be (?:reminded|notified), make sure (?:i|we), tell me(?= to )`);
+
+/** Introduces something that the speaker has planned. */
+export const PLAN_STATEMENT = defineTerms(`
+  (?:i|we)(?:'ve| have|ve)? (?:have|got|gotta|need|want|must), (?:i|we)(?:'ll| will) (?:be|have),
+  (?:i'?m|i am|we'?re|we are)(?: having| hosting| attending|(?= \\w+ing\\b| away| off| out\\b| on | at | in )),
+  there(?:'?s| is| will be), (?:need|have|got)(?= to | an? ), gotta`);
+
+/** Introduces a change to the open card. */
+export const CORRECTION_OPENER = defineTerms(`
+  no, nope, yes, but, actually, sorry, wait, oops, i meant?, i said, (?:how|what) about, let'?s (?:do|say), try,
+  (?:make|change|move|set|switch|push|put|add|give|assign|do) (?:it|that|this|them|those)(?: to(?! my| the))?,
+  change(?: the (?:time|date|day))? to, (?:it|that)(?:'?s| is| should be), should be`);
+
+export const DETERMINER = defineTerms(
+  'an?, the, my, our, this, that, these, those, some, another, your',
+);
+
+/** Begins a question whatever follows. */
+export const QUESTION_OPENER = defineTerms(`
+  what, when, where, who, whose, which, why, how, is, are, am, was, were, does, did, has, any, anything,
+  (?:do|have|will|should|can) (?:i|we|you|they|there|the|my|our|it), tell (?:me|us)(?! to ), let me know,
+  (?:remind me|know|see|check|find out) (?:of |about )?(?:what|when|where|who|which|how|if|whether)`);
+
+/** Begins a question only when its object is a list, the chores or the calendar. */
+export const LOOKUP_VERB = defineTerms(`
+  show, read, list, check(?! off), display, open, view, see, hear, know, find, search, repeat, recite,
+  review, give, get, tell, say, name, describe, confirm, pull up, bring up, look (?:up|at), go (?:over|through),
+  run (?:through|down), (?:brief|update|inform) me, summari[sz]e`);
+
+/** Begins a request for something other than a calendar, a list or a chore. */
+export const FOREIGN_COMMAND = defineTerms(`
+  play(?! ?date| ?group| practice| rehearsal| (?:tennis|golf|soccer|football|squash|cards)), pause, resume, skip,
+  shuffle, stream, listen, mute, unmute, turn (?!in\\b)\\w+, switch (?:on|off), dim, brighten, increase,
+  decrease, lower, raise, e-?mail, reply, respond, forward, compose, text, tweet, post(?! office), upload, download,
+  send(?! (?:\\w+ ){0,3}(?:remind|alert|invit|notif|calendar|meeting)), search, google, navigate, translate, define,
+  spell, convert, calculate, sing, tell, give me(?! an? (?:remind|alert|notif)), show me, find, get me, read me,
+  (?:book|call|order|get|reserve) (?:me )?(?:an? |the |my )?(?:taxi|cab|uber|lyft|ride|train|ticket|flight),
+  order (?:me |an? |some )*(?:pizza|takeaway|takeout|food|sushi|chinese), (?:make|brew|start|prepare) (?:me |a |some |my |the |cup of )*coffee,
+  put on (?:some|a)`);
+
+/** Subjects that other assistants handle. */
+export const FOREIGN_TOPIC = defineTerms(`
+  weather, forecast, temperature, rain(?:ing|y)?, snow(?:ing)?(?! day), sunny, umbrella, sunset, sunrise, moon, news,
+  headlines?, stocks?, exchange rate, prices?, traffic, directions, trains?, e-?mails?, inbox, contacts?,
+  phone number, play ?lists?, songs?, music, albums?, radio, podcasts?, audio ?books?, volume, lights?,
+  thermostat, facebook, twitter, instagram, jokes?, recipes?, scores?, time ?zone, world, near (?:me|by|here),
+  nearby, local, in (?:my |the |this )?(?:town|area|city), tv, netflix, horoscope, lottery, president, playing`);
+
+/** Words that never identify an event, an item or a chore. */
+export const FUNCTION_WORD = defineTerms(`
+  an?, the, my, our, your, his, her, their, this, that, these, those, some, any, all, another, others?, i, me, we,
+  us, you, it, its, they, them, he, she, there, is, are, am, was, were, be, been, being, do, does, did, have,
+  has, had, got, get, will, would, should, can, could, to, of, on, in, at, for, from, with, by, about, as, and, or,
+  if, up, out, off, down, into, onto, what, when, where, who, which, how, whether, new, next, please, still, else,
+  anything, something, everything, things?, stuff, one, so, far, now, later, again, already, yet, just, [a-z], ve, ll, re`);
+
+/** Misspellings and shorthand, by the word that replaces them. */
+export const SPELLINGS = {
+  tomorrow: 'tom+or+ow?|tomm?[ae]r+ow|tomr+ow?|tomorrw|tmrw?|tmw|tomo|tomoz|tomrw|2mor+ow?',
+  today: '2day|tday|todya',
+  tonight: 'tonite|2nite|tonigth',
+  Monday: 'munday|mondy|monady|modnay|mondya',
+  Tuesday: 't(?:eus|use|us|ues|ue)dy|t(?:eus|use|us|ue)day|tuesady|tuesdya',
+  Wednesday: 'we(?!dnesday)[dn][dnes]{1,5}da?y',
+  Thursday: 't(?!hursday)h?[uir]{1,3}s?r?day|thursdy|thrus',
+  Friday: 'firday|fryday|fridy|friady|friaday|fridya',
+  Saturday: 'sat(?!urday)[aeiur]{1,3}da?y',
+  Sunday: 'sundy|sunady|sundya',
+  February: 'febuary|feburary',
+  twelfth: 'twelveth|twelth',
+  ninth: 'nineth',
+  forty: 'fourty',
+  next: 'nxt',
+  every: 'evry|evey',
+  'every day': 'everyday',
+  weekend: 'wknd',
+  calendar: 'cal[ae]nder|calandar|calendr',
+  schedule: 'sched|s[ck]edule|shedule|schedual|schdule',
+  reminder: 'remainder(?! of)|remindr',
+  remind: 'remid|remnd|rmind|remine',
+  appointment: 'apointment|appointmnet|appoinment|appointement',
+  shopping: 'shoping|shoppin|shopp?ign|shoppng|shooping',
+  grocery: 'grocer?ey|grocey|grocry|grocary|groccery',
+  list: 'lsit|lst',
+  'to-do': 'todo|2do|to do(?= list)',
+  chore: 'chor|chroe',
+  points: 'ponts|pionts|poitns',
+  add: 'addd|^ad',
+};
