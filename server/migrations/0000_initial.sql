@@ -1,3 +1,25 @@
+CREATE TABLE "assistant_messages" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "assistant_messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"device_id" text NOT NULL,
+	"id" text NOT NULL,
+	"author_id" text NOT NULL,
+	"text" text NOT NULL,
+	"reply" jsonb NOT NULL,
+	"topics" jsonb NOT NULL,
+	"format_version" smallint DEFAULT 1 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "assistant_messages_id" UNIQUE("device_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "assistant_proposals" (
+	"id" text PRIMARY KEY NOT NULL,
+	"message_sequence" bigint NOT NULL,
+	"position" smallint NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"action" jsonb NOT NULL,
+	"undo_changes" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "calendar_accounts" (
 	"id" text PRIMARY KEY NOT NULL,
 	"household_id" text NOT NULL,
@@ -137,6 +159,8 @@ CREATE TABLE "weather_cache" (
 	"forecasts" jsonb
 );
 --> statement-breakpoint
+ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_proposals" ADD CONSTRAINT "assistant_proposals_message_sequence_assistant_messages_sequence_fk" FOREIGN KEY ("message_sequence") REFERENCES "public"."assistant_messages"("sequence") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_accounts" ADD CONSTRAINT "calendar_accounts_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_series" ADD CONSTRAINT "calendar_series_calendar_id_calendars_id_fk" FOREIGN KEY ("calendar_id") REFERENCES "public"."calendars"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendars" ADD CONSTRAINT "calendars_connection_id_calendar_accounts_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."calendar_accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -149,6 +173,8 @@ ALTER TABLE "records" ADD CONSTRAINT "records_household_id_households_id_fk" FOR
 ALTER TABLE "trials" ADD CONSTRAINT "trials_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "assistant_messages_device_id_sequence_index" ON "assistant_messages" USING btree ("device_id","sequence");--> statement-breakpoint
+CREATE INDEX "assistant_proposals_message_sequence_index" ON "assistant_proposals" USING btree ("message_sequence");--> statement-breakpoint
 CREATE INDEX "calendars_connection_id_index" ON "calendars" USING btree ("connection_id");--> statement-breakpoint
 CREATE INDEX "invites_household_id_index" ON "invites" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "media_household_id_index" ON "media" USING btree ("household_id");--> statement-breakpoint

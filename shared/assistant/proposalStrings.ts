@@ -2,6 +2,7 @@
 export const PROPOSAL_STRINGS = {
   event: 'New event',
   listItems: 'Add to {{listName}}',
+  newList: 'Add to a new list, {{listName}}',
   chore: 'New chore',
   moveEvent: 'Move event',
   deleteEvent: 'Delete event',

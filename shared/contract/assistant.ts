@@ -37,6 +37,8 @@ export const proposedActionSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('listItems'),
     ...listShape,
+    /** Confirm creates the list too. */
+    isNewList: z.boolean().optional(),
     items: z.array(itemTextSchema).min(1).max(MAX_PROPOSED_ITEMS),
     /** Those of `items` that the list already holds unchecked. */
     duplicateItems: z.array(z.string()),

@@ -1,5 +1,6 @@
 import type { RecordOf } from '@alcove/shared/contract/resources';
 import type { SentenceContext } from '../context';
+import { DEFAULT_LISTS } from '../defaultLists';
 import { CATEGORY_KEYWORDS } from '../vocabulary/events';
 import { DETERMINER } from '../vocabulary/phrases';
 import { LIST_ALIASES } from '../vocabulary/tasks';
@@ -59,7 +60,8 @@ export function findListOfKind(kind: keyof typeof LIST_ALIASES, { records }: Sen
   const lists = records.list('list').filter((list) => list.kind === kind);
   const namePattern = compilePattern`^\W*${LIST_ALIASES[kind]}`;
   const namedList = records.list('list').find(({ name }) => namePattern.test(name));
-  return lists.length === 1 ? lists[0] : namedList;
+  if (lists.length === 0) return namedList ?? DEFAULT_LISTS.find((list) => list.kind === kind);
+ return lists.length === 1 ? lists[0] : namedList;
 }
 
 export interface ListMention {

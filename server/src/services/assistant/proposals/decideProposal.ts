@@ -64,7 +64,9 @@ async function applyDecision(
     changes.flatMap((change) => writer.getLoadedRow(change) ?? []),
   );
   await applyCardChanges(writer, caller, changes);
-  return { status: 'confirmed', undoChanges: buildUndoChanges(previousRecords, changes) };
+  // A list that the card created stays, because others may have added to it by then.
+ const undoableChanges = changes.filter(({ resource }) => resource !== 'list');
+ return { status: 'confirmed', undoChanges: buildUndoChanges(previousRecords, undoableChanges) };
 }
 
 /** The card's status and its records change in one transaction, so a decision applies once. */

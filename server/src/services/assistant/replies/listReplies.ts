@@ -2,6 +2,7 @@ import { getSortedItems } from '@alcove/shared/lists/positions';
 import { sortLists } from '@alcove/shared/lists/sortLists';
 import type { CommandOf } from '../commands';
 import type { ReplyContext } from '../context';
+import { DEFAULT_LISTS, findListById } from '../defaultLists';
 import { readOpenItems } from '../householdQueries';
 import { listKeywords } from '../interpreter/text';
 import { countMatchingKeywords, getComparisonKey } from '../matching';
@@ -15,18 +16,20 @@ import {
 } from './outcome';
 import { formatCount, formatLines, joinTexts } from './wording';
 
-const NO_LISTS = 'You have no lists yet. Create one in Lists first.';
+const NO_LISTS = 'You have no lists yet. Try “Add milk to shopping”.';
 
 function findList(listId: string | undefined, { records }: ReplyContext) {
   const lists = records.list('list');
-  return lists.length === 1 ? lists[0] : records.get('list', listId ?? '');
+  return findListById(listId, records) ?? (lists.length === 1 ? lists[0] : undefined);
 }
 
 function askForList(
   command: CommandOf<'addItems' | 'askList'>,
   { records }: ReplyContext,
 ): Outcome {
-  const options = sortLists(records.list('list')).map(({ id, name }) => ({
+  const lists = records.list('list');
+ const isFirstList = lists.length === 0 && command.intent === 'addItems';
+ const options = sortLists(isFirstList ? DEFAULT_LISTS : lists).map(({ id, name }) => ({
     label: name,
     command: { ...command, listId: id },
   }));
@@ -52,7 +55,7 @@ export async function proposeItems(
   const warning = duplicateItems.length > 0 ? ` It already has ${joinTexts(duplicateItems)}.` : '';
   return proposeAction(
     command,
-    { kind: 'listItems', listId: list.id, listName: list.name, items, duplicateItems },
+    { kind: 'listItems', listId: list.id, listName: list.name, isNewList: !context.records.has('list', list.id), items, duplicateItems },
     `Add ${joinTexts(items)} to ${list.name}?${warning}`,
   );
 }

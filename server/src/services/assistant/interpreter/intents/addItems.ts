@@ -1,6 +1,7 @@
 import type { RecordOf } from '@alcove/shared/contract/resources';
 import type { CommandOf } from '../../commands';
 import type { SentenceContext } from '../../context';
+import { findListById } from '../../defaultLists';
 import { countMatchingKeywords } from '../../matching';
 import { ADD_VERB, REMIND_PHRASE, REMINDER_NOUN } from '../../vocabulary/phrases';
 import { BUY_VERB } from '../../vocabulary/tasks';
@@ -136,7 +137,7 @@ export function amendAddItems(
   if (!isEnumeration && missingPart !== 'items') return undefined;
   const list =
     mention?.list ??
-    context.records.get('list', command.listId ?? '') ??
+    findListById(command.listId, context.records) ??
     inferList(remainder, context);
   const { items } = createCommand(remainder, list);
   const isReplacement =
