@@ -181,6 +181,11 @@ CREATE INDEX "media_household_id_index" ON "media" USING btree ("household_id");
 CREATE INDEX "media_status_index" ON "media" USING btree ("status");--> statement-breakpoint
 CREATE INDEX "photos_household_id_album_id_sequence_index" ON "photos" USING btree ("household_id","album_id","sequence");--> statement-breakpoint
 CREATE INDEX "records_household_id_revision_index" ON "records" USING btree ("household_id","revision");--> statement-breakpoint
+CREATE INDEX "records_event_dates_index" ON "records" USING btree ("household_id",((case
+  when data ->> 'repeat' is null then left(data #>> '{time,end}', 10)
+  when left(data #>> '{time,start}', 10) = left(data #>> '{time,end}', 10)
+    then coalesce(data #>> '{repeat,until}', '9999')
+  else '9999' end) collate "C"),(left(data #>> '{time,start}', 10) collate "C")) WHERE resource = 'event';--> statement-breakpoint
 CREATE INDEX "records_series_index" ON "records" USING btree ("household_id",(data ->> 'seriesId')) WHERE data ->> 'seriesId' is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");

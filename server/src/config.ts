@@ -24,6 +24,7 @@ const configSchema = z.object({
   MODEL_URL: httpUrlSchema.optional(),
   MODEL_NAME: z.string().default('default'),
   MODEL_API_KEY: z.string().optional(),
+  MODEL_TIMEOUT_MS: z.coerce.number().int().min(1).max(60_000).default(15_000),
 
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),

@@ -148,7 +148,10 @@ function describeBody(action: ProposedAction, context: CardContext): Omit<CardCo
 
 export function getCardContent(action: ProposedAction, context: CardContext): CardContent {
   return {
-    heading: context.t('isNewList' in action && action.isNewList ? 'newList' : action.kind, 'listName' in action ? { listName: action.listName } : {}),
+    heading: context.t(
+      'isNewList' in action && action.isNewList ? 'newList' : action.kind,
+      'listName' in action ? { listName: action.listName } : {},
+    ),
     color: 'category' in action ? action.category?.color : undefined,
     warning: describeWarning('clash', 'clashTitles' in action ? action.clashTitles : [], context),
     ...describeBody(action, context),

@@ -20,6 +20,15 @@ export interface EditStamp {
   credentialId: string;
 }
 
+// Bounds, as text, on the dates that an event covers. A query must repeat them to use their index.
+// A series whose occurrences span several dates can outlast `until`, so it counts as endless.
+export const EVENT_FIRST_DATE_SQL = `(left(data #>> '{time,start}', 10) collate "C")`;
+export const EVENT_LAST_DATE_SQL = `((case
+  when data ->> 'repeat' is null then left(data #>> '{time,end}', 10)
+  when left(data #>> '{time,start}', 10) = left(data #>> '{time,end}', 10)
+    then coalesce(data #>> '{repeat,until}', '9999')
+  else '9999' end) collate "C")`;
+
 /** The records of every resource in the household copy. A null `data` is a tombstone. */
 export const records = pgTable(
   'records',
@@ -35,6 +44,9 @@ export const records = pgTable(
   (table) => [
     primaryKey({ columns: [table.householdId, table.resource, table.id] }),
     index().on(table.householdId, table.revision),
+    index('records_event_dates_index')
+      .on(table.householdId, sql.raw(EVENT_LAST_DATE_SQL), sql.raw(EVENT_FIRST_DATE_SQL))
+      .where(sql`resource = 'event'`),
     index('records_series_index')
       .on(table.householdId, sql`(data ->> 'seriesId')`)
       .where(sql`data ->> 'seriesId' is not null`),

@@ -1,4 +1,5 @@
 import type { Services } from '../services/services';
+import { createAssistantRoutes } from './assistant';
 import { createAuthRoutes } from './auth';
 import { createBillingRoutes } from './billing';
 import { createCalendarConnectionRoutes } from './calendarConnections';
@@ -18,6 +19,7 @@ import { createWeatherRoutes } from './weather';
 // Express matches routes in order, so the busiest come first.
 const ROUTE_FACTORIES = [
   createSyncRoutes,
+  createAssistantRoutes,
   createAuthRoutes,
   createBillingRoutes,
   createCalendarConnectionRoutes,

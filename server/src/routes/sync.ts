@@ -19,7 +19,8 @@ export function createSyncRoutes(services: Services): Route[] {
       const ageMs = Math.min(Math.max(body.sentAtMs - body.editedAtMs, 0), nowMs);
       const target = { householdId: params.id, operationKey: body.key, actorId: caller.id };
       await writeRecords(services, target, async (writer, isDuplicate) => {
-        if (!isDuplicate) await applyClientChanges(writer, caller, body.changes, nowMs - ageMs);
+        if (isDuplicate) return;
+        await applyClientChanges(writer, caller, body.changes, { editedAtMs: nowMs - ageMs });
       });
     }),
     defineRoute(getChangesEndpoint, ({ caller, params, query: { revision, commitId } }) => {

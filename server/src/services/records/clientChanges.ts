@@ -10,7 +10,7 @@ import {
   createTierError,
 } from '@alcove/shared/contract/errors';
 import { getRecordKey, getResourceDefinition } from '@alcove/shared/contract/resources';
-import { hasFeature } from '@alcove/shared/contract/tiers';
+import { hasFeature, type Tier } from '@alcove/shared/contract/tiers';
 import type { HouseholdCaller } from '../auth/callers';
 import type { RecordWriter } from './RecordWriter';
 import { clearReference } from './references';
@@ -24,7 +24,7 @@ function isPermitted(change: UntypedChange, role: HouseholdCaller['role']): bool
   return Object.keys(change.fields).every((field) => update.includes(field));
 }
 
-function authorizeChange(change: UntypedChange, { role, tier }: HouseholdCaller): void {
+function authorizeChange(change: UntypedChange, role: HouseholdCaller['role'], tier: Tier): void {
   if (!isPermitted(change, role)) {
     throw createForbiddenError(`role ${role} may not ${change.action} this ${change.resource}`);
   }
@@ -60,14 +60,17 @@ function isCreation({ action }: UntypedChange): boolean {
   return action === 'create' || action === 'restore';
 }
 
-/** Applies changes on behalf of `caller`: role, then tier, then validation, then the merge. */
+/**
+ * Applies changes on behalf of `caller`: role, then tier, then validation, then the merge. `role`
+ * selects the permissions to check; the edit is recorded under `caller` in any case.
+ */
 export async function applyClientChanges(
   writer: RecordWriter,
   caller: HouseholdCaller,
   untrustedChanges: readonly UntypedChange[],
-  editedAtMs = writer.services.clock.now(),
+  { editedAtMs = writer.services.clock.now(), role = caller.role } = {},
 ): Promise<void> {
-  untrustedChanges.forEach((change) => authorizeChange(change, caller));
+  untrustedChanges.forEach((change) => authorizeChange(change, role, caller.tier));
   const changes = untrustedChanges.map(parseChangeFields);
   await writer.loadRows([...changes, ...changes.flatMap(listReferencedRecords)]);
 

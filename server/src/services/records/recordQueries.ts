@@ -1,5 +1,5 @@
 import type { RecordSnapshot } from '@alcove/shared/contract/sync';
-import type { Transaction } from '../database/database';
+import type { Database, Transaction } from '../database/database';
 import { LIVE_CHANNEL, type LiveEnvelope } from '../live/publish';
 import type { RecordState } from './merge';
 
@@ -37,7 +37,7 @@ export async function beginCommit({ $client }: Transaction, commit: Commit) {
 }
 
 export async function selectRecordRows(
-  { $client }: Transaction,
+  { $client }: Database | Transaction,
   householdId: string,
   identities: readonly RecordIdentity[],
 ): Promise<RecordRow[]> {

@@ -1,3 +1,4 @@
+import { EDITED_PROPOSAL_TRIGGERS } from '../assistant/proposals/editedProposalTriggers';
 import {
   categoryRestorationTrigger,
   connectionRemovalTrigger,
@@ -25,4 +26,5 @@ export const RECORD_TRIGGERS: readonly RecordTrigger[] = [
   seriesEventTrigger,
   seriesSkipTrigger,
   videoTrigger,
+  ...EDITED_PROPOSAL_TRIGGERS,
 ];

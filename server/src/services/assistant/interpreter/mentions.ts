@@ -61,7 +61,7 @@ export function findListOfKind(kind: keyof typeof LIST_ALIASES, { records }: Sen
   const namePattern = compilePattern`^\W*${LIST_ALIASES[kind]}`;
   const namedList = records.list('list').find(({ name }) => namePattern.test(name));
   if (lists.length === 0) return namedList ?? DEFAULT_LISTS.find((list) => list.kind === kind);
- return lists.length === 1 ? lists[0] : namedList;
+  return lists.length === 1 ? lists[0] : namedList;
 }
 
 export interface ListMention {

@@ -65,8 +65,8 @@ async function applyDecision(
   );
   await applyCardChanges(writer, caller, changes);
   // A list that the card created stays, because others may have added to it by then.
- const undoableChanges = changes.filter(({ resource }) => resource !== 'list');
- return { status: 'confirmed', undoChanges: buildUndoChanges(previousRecords, undoableChanges) };
+  const undoableChanges = changes.filter(({ resource }) => resource !== 'list');
+  return { status: 'confirmed', undoChanges: buildUndoChanges(previousRecords, undoableChanges) };
 }
 
 /** The card's status and its records change in one transaction, so a decision applies once. */

@@ -28,8 +28,8 @@ function askForList(
   { records }: ReplyContext,
 ): Outcome {
   const lists = records.list('list');
- const isFirstList = lists.length === 0 && command.intent === 'addItems';
- const options = sortLists(isFirstList ? DEFAULT_LISTS : lists).map(({ id, name }) => ({
+  const isFirstList = lists.length === 0 && command.intent === 'addItems';
+  const options = sortLists(isFirstList ? DEFAULT_LISTS : lists).map(({ id, name }) => ({
     label: name,
     command: { ...command, listId: id },
   }));
@@ -55,7 +55,14 @@ export async function proposeItems(
   const warning = duplicateItems.length > 0 ? ` It already has ${joinTexts(duplicateItems)}.` : '';
   return proposeAction(
     command,
-    { kind: 'listItems', listId: list.id, listName: list.name, isNewList: !context.records.has('list', list.id), items, duplicateItems },
+    {
+      kind: 'listItems',
+      listId: list.id,
+      listName: list.name,
+      isNewList: !context.records.has('list', list.id),
+      items,
+      duplicateItems,
+    },
     `Add ${joinTexts(items)} to ${list.name}?${warning}`,
   );
 }

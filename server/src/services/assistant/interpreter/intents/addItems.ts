@@ -136,9 +136,7 @@ export function amendAddItems(
     (/\b(?:and|also|mean|meant|said|make|change)\b/i.test(opener) || mentionsProduct(text));
   if (!isEnumeration && missingPart !== 'items') return undefined;
   const list =
-    mention?.list ??
-    findListById(command.listId, context.records) ??
-    inferList(remainder, context);
+    mention?.list ?? findListById(command.listId, context.records) ?? inferList(remainder, context);
   const { items } = createCommand(remainder, list);
   const isReplacement =
     /\b(?:no|mean|meant|said|make|change|sorry|actually)\b/i.test(opener) &&
