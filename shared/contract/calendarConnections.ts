@@ -4,10 +4,14 @@ import { idParamsSchema, idSchema, nameRule } from './primitives';
 import { defineResource } from './resource';
 import { MEMBER_ROLES } from './roles';
 
-export const OAUTH_PROVIDERS = ['google', 'outlook'] as const;
+const OAUTH_PROVIDERS = ['google', 'outlook'] as const;
 export const CALENDAR_PROVIDERS = ['google', 'apple', 'outlook', 'caldav', 'link'] as const;
 export type OAuthProvider = (typeof OAUTH_PROVIDERS)[number];
 export type CalendarProvider = (typeof CALENDAR_PROVIDERS)[number];
+
+export function isOAuthProvider(provider: CalendarProvider): provider is OAuthProvider {
+  return OAUTH_PROVIDERS.some((name) => name === provider);
+}
 
 export const MAX_CONNECTIONS_PER_HOUSEHOLD = 30;
 /** Where the server's OAuth callback sends the browser, which hands the response to the app. */

@@ -15,7 +15,7 @@ export function ReconnectBanner({ style }: Pick<BannerProps, 'style'>) {
   if (!connection) return null;
 
   const values = { provider: t(`providers.${connection.provider}`), name: member?.displayName };
-  const onPress = () => navigation.navigate('CalendarSync');
+  const onPress = () => navigation.navigate('CalendarConnection', { connectionId: connection.id });
   return (
     <Banner
       tone="warning"
