@@ -51,6 +51,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
     'expo-video',
+    'expo-web-browser',
     [
       'expo-image-picker',
       {

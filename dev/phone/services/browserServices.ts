@@ -1,5 +1,6 @@
 import { openIndexedDbStorage } from '@alcove/display/storage/indexedDbStorage';
 import type { AppServices } from '@alcove/mobile/services/services';
+import { openBrowserAuthSession } from './browserAuthSession';
 import { browserBluetooth } from './browserBluetooth';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserGallery } from './browserGallery';
@@ -33,6 +34,7 @@ export function createBrowserServices({
     crashReporter: { recordError: console.error, setUserId: () => undefined },
     gallery: browserGallery,
     uploadFiles: createBrowserUploadFiles(storageName),
+    openAuthSession: openBrowserAuthSession,
     openSystemSettings: () => alert('A phone opens its system settings here.'),
   };
 }

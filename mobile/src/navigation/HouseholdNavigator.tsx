@@ -4,6 +4,9 @@ import { AlbumEditorScreen } from '../screens/albums/AlbumEditorScreen';
 import { PhotoEditorScreen } from '../screens/albums/PhotoEditorScreen';
 import { PhotoGridScreen } from '../screens/albums/PhotoGridScreen';
 import { useSessionUserRefresh } from '../hooks/useSessionUserRefresh';
+import { CalendarLoginScreen } from '../screens/calendarSync/CalendarLoginScreen';
+import { CalendarSyncScreen } from '../screens/calendarSync/CalendarSyncScreen';
+import { ConnectionScreen } from '../screens/calendarSync/ConnectionScreen';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
 import { ChoreEditorScreen } from '../screens/chores/ChoreEditorScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
@@ -74,6 +77,16 @@ export function HouseholdNavigator() {
           component={EventSearchScreen}
           options={{ title: t('search.title', { ns: 'week' }) }}
         />
+        <Stack.Screen
+          name="CalendarSync"
+          component={CalendarSyncScreen}
+          options={{ title: t('title', { ns: 'calendarSync' }) }}
+        />
+        <Stack.Screen
+          name="CalendarConnection"
+          component={ConnectionScreen}
+          options={{ title: t('connection.title', { ns: 'calendarSync' }) }}
+        />
         <Stack.Screen name="ListDetail" component={ListDetailScreen} />
         <Stack.Screen name="PhotoGrid" component={PhotoGridScreen} />
         <Stack.Screen
@@ -106,6 +119,7 @@ export function HouseholdNavigator() {
           component={EventEditorScreen}
           options={{ title: t('details', { ns: 'events' }) }}
         />
+        <Stack.Screen name="CalendarLogin" component={CalendarLoginScreen} />
         <Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
         <Stack.Screen
           name="VideoPreview"

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@alcove/shared/calendar/dates';
+import type { TypedAccount } from '@alcove/shared/contract/calendarConnections';
 import type { EventDetails } from '@alcove/shared/contract/events';
 import type { FieldsOf } from '@alcove/shared/contract/resources';
 import type { Feature } from '@alcove/shared/contract/tiers';
@@ -43,6 +44,8 @@ export type RootStackParamList = {
   CategoryEditor: { categoryId?: string; draftId?: string };
 
   CalendarSync: undefined;
+  CalendarConnection: { connectionId: string };
+  CalendarLogin: { provider: TypedAccount['provider']; connectionId?: string };
 
   AlbumEditor: { albumId: string } | { deviceId: string };
   PhotoGrid: { source: PhotoSource };

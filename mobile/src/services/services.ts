@@ -48,6 +48,8 @@ export interface AppServices {
   crashReporter: CrashReporter;
   gallery: Gallery;
   uploadFiles: UploadFiles;
+  /** Shows a sign-in page. Resolves to the address that it returned to, unless it was closed. */
+  openAuthSession: (url: string) => Promise<string | undefined>;
   openSystemSettings: () => void;
 }
 

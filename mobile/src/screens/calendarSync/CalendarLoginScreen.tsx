@@ -43,7 +43,9 @@ export function CalendarLoginScreen({ route, navigation }: StackScreenProps<'Cal
     // The form shows the error in place of a toast.
     onError: undefined,
   });
-  const submitForm = handleSubmit((account) => isPending || mutate(account));
+  const submitForm = handleSubmit((account) => {
+    if (!isPending) mutate(account);
+  });
 
   useEditorScreen({
     title: t(`providers.${provider}`),

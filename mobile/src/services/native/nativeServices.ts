@@ -9,6 +9,7 @@ import { nativeDialogs } from './dialogs';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeGallery } from './nativeGallery';
 import { nativeUploadFiles } from './nativeUploadFiles';
+import { openAuthSession } from './openAuthSession';
 import { shareLink } from './shareLink';
 import { openSqliteCopyStorage } from './sqliteCopyStorage';
 
@@ -29,6 +30,7 @@ export function createNativeServices(): AppServices {
     crashReporter: createCrashReporter(),
     gallery: nativeGallery,
     uploadFiles: nativeUploadFiles,
+    openAuthSession,
     openSystemSettings: () => void Linking.openSettings(),
   };
 }
