@@ -13,7 +13,7 @@ export function buildOccurrenceUpdate(
   // Copying and updating are separate changes, so two phones' edits of one occurrence merge.
   const { title, location, categoryId, memberIds } = event;
   const identity = { seriesId: series.id, originalDate: series.originalDate };
-  const copiedFields = { title, time, location, categoryId, memberIds, ...identity };
+  const copiedFields = { title, time, location, categoryId, memberIds, repeat: null, ...identity };
   return [{ resource: 'event', id, action: 'restore', fields: copiedFields }, update];
 }
 

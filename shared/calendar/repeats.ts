@@ -75,7 +75,9 @@ export function isRepeatMatch(repeat: Repeat, startDate: LocalDate, date: LocalD
   const dayIndex = countDaysBetween(startDate, date);
   if (repeat.frequency === 'daily') return dayIndex % repeat.interval === 0;
 
-  const weekIndex = Math.floor((dayIndex + getWeekday(startDate) - 1) / DAYS_PER_WEEK);
+  const { weekStart = 1 } = repeat;
+  const startOffset = (getWeekday(startDate) - weekStart + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekIndex = Math.floor((dayIndex + startOffset) / DAYS_PER_WEEK);
   return (
     weekIndex % repeat.interval === 0 &&
     listRepeatWeekdays(repeat, startDate).includes(getWeekday(date))

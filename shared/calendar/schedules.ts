@@ -58,12 +58,14 @@ export function moveSchedule(schedule: Schedule, date: LocalDate, dayCount: numb
   const moveWeekday = (weekday: number) =>
     getWeekday(addDays(getWeekRange(date).firstDate, weekday - 1 + dayCount));
 
+  const skipsWeeks = repeat.weekdays.length > 0 && repeat.interval > 1;
   // The anchor's month can be too short for the new day of the month.
   const keepsAnchor = alignDate(repeat, moveDate(anchorDate), targetDate) === targetDate;
   const pivotDate = keepsAnchor ? anchorDate : sourceDate;
   return {
     repeat: {
       ...repeat,
+      ...(skipsWeeks && { weekStart: moveWeekday(repeat.weekStart ?? 1) }),
       weekdays: repeat.weekdays.map(moveWeekday).sort(),
       until: repeat.until && moveEndDate(repeat.until),
     },

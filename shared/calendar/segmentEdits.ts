@@ -56,7 +56,8 @@ function applyMove(edit: SeriesEdit, schedule: Schedule, isFirst: boolean): Sche
     !endsBefore(segment, targetDate);
   if (!isOnPattern) return moveSchedule(schedule, scheduledDate, dayCount);
   const firstDate = translateDate(schedule.repeat, scheduledDate, targetDate, schedule.firstDate);
-  return isFirst ? { ...schedule, firstDate } : schedule;
+  const precedesSegment = schedule === segment && targetDate < segment.firstDate;
+  return isFirst || precedesSegment ? { ...schedule, firstDate } : schedule;
 }
 
 /** A new pattern is counted from the edited occurrence. A new end extends only the last segment. */

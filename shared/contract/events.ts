@@ -31,6 +31,8 @@ export const repeatSchema = z.object({
   interval: z.int().min(1).max(MAX_REPEAT_INTERVAL).default(1),
   /** Weekly repeats only. Empty means the weekday of the start. */
   weekdays: weekdaysSchema.default([]),
+  /** The weekday on which each week of the interval begins (RFC 5545's WKST). Monday if absent. */
+  weekStart: weekdaysSchema.element.optional(),
   /** The first date on which an occurrence may start, when that is after the event's start. */
   from: dateSchema.optional(),
   /** The last date on which an occurrence may start. */

@@ -12,6 +12,8 @@ const DOMINANCE_RATIO = 5;
 interface Mention {
   /** The largest first. */
   towns: Town[];
+  /** The regions and counties of the same name. */
+  areaCodes: string[];
   /** `address` follows a comma or "in"; `phrase` follows any other word. */
   position: 'start' | 'address' | 'phrase';
   /** The words after the name. */
@@ -38,10 +40,12 @@ function listMentions(gazetteer: Gazetteer, text: string): Mention[] {
       const isAddress = start === 0 ? partIndex > 0 : words[start - 1] === 'in';
       const otherPosition = start === 0 ? 'start' : 'phrase';
       for (let end = Math.min(words.length, start + MAX_NAME_WORDS); end > start; end -= 1) {
-        const towns = gazetteer.get(words.slice(start, end).join(' '));
+        const key = words.slice(start, end).join(' ');
+        const towns = gazetteer.towns.get(key);
         if (!towns) continue;
         mentions.push({
           towns: towns.toSorted((first, second) => second.population - first.population),
+          areaCodes: gazetteer.areas.get(key)?.map(({ code }) => code) ?? [],
           position: isAddress ? 'address' : otherPosition,
           remainder: [...words.slice(end), ...laterWords].join(' '),
           endsPart: end === words.length,
@@ -64,9 +68,17 @@ function findDominantTown([largest, next]: Town[], minPopulation: number): Town 
   return largest && largest.population >= requiredPopulation ? largest : undefined;
 }
 
+/** At home, "Florida" or "Surrey" means the area, unless the town lies in it, as New York does. */
+function listPlausibleTowns({ towns, areaCodes }: Mention, { country }: HomeArea): Town[] {
+  const domesticCodes = areaCodes.filter((code) => code.startsWith(`${country}.`));
+  if (domesticCodes.length === 0) return towns;
+  return towns.filter(({ region }) => domesticCodes.some((code) => code.startsWith(region.code)));
+}
+
 function findUnqualifiedTown(mention: Mention, home: HomeArea): Town | undefined {
-  const { towns, position, remainder, endsPart } = mention;
+  const { position, remainder, endsPart } = mention;
   if (!endsPart) return undefined;
+  const towns = listPlausibleTowns(mention, home);
   const minPopulation = position === 'address' ? 0 : MIN_BARE_NAME_POPULATION;
   const nearbyTown = towns.find(
     (town) => town.population >= minPopulation && isNearHome(town, home),

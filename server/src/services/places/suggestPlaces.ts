@@ -27,12 +27,12 @@ function listCompletions(gazetteer: Gazetteer, query: string, home: HomeArea): T
     completions.push({ town, rank });
   }
 
-  gazetteer.forEach((towns, key) => {
+  gazetteer.towns.forEach((towns, key) => {
     if (key.startsWith(queryKey)) towns.forEach((town) => addTown(town, key === queryKey));
   });
   for (let nameLength = 1; nameLength < words.length; nameLength += 1) {
     const remainder = words.slice(nameLength).join(' ');
-    gazetteer
+    gazetteer.towns
       .get(words.slice(0, nameLength).join(' '))
       ?.filter(({ region }) => region.qualifiers.some((key) => key.startsWith(remainder)))
       .forEach((town) => addTown(town, true));
