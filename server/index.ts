@@ -3,11 +3,15 @@ import { loadProcessConfig } from './src/processConfig';
 import { createLogger } from './src/logger';
 import { startServer } from './src/server';
 import { createSmtpMailer } from './src/services/mail/mailer';
+import { loadGazetteer } from './src/services/places/gazetteer';
 
 const config = loadProcessConfig();
 const logger = createLogger(config.LOG_LEVEL);
 
 // `npm start` runs from the repository's root.
+// Indexing blocks the event loop, so it happens before the first request instead of during it.
+await loadGazetteer();
+
 const server = await startServer({
   config,
   logger,

@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import { MINUTE_MS } from '../calendar/dates';
 import { getForecastHourMs, isInForecastWindow } from '../calendar/weather';
 import type { EventDetails, EventTime } from '../contract/events';
@@ -7,6 +8,9 @@ import { useClockSelector } from './clockHooks';
 import { useHasFeature, useHousehold, useSyncClient } from './syncHooks';
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
+
+// A client has as few as four connections to the server, and slow forecasts must not fill them.
+const limitConcurrency = pLimit(2);
 
 /** The part of an `Occurrence` that selects its forecast. */
 interface ForecastSubject {
@@ -28,7 +32,9 @@ export function useForecast({ time, event: { location } }: ForecastSubject): For
   };
   const { data, isError } = useQuery({
     queryKey: ['weather', query],
-    queryFn: query ? ({ signal }) => api.call(getWeatherEndpoint, { query, signal }) : skipToken,
+    queryFn: query
+      ? ({ signal }) => limitConcurrency(() => api.call(getWeatherEndpoint, { query, signal }))
+      : skipToken,
     staleTime: REFRESH_INTERVAL_MS,
     refetchInterval: REFRESH_INTERVAL_MS,
     retry: false,

@@ -49,7 +49,7 @@ function assertForEveryEdit(assertStep) {
       }
     },
   );
-  fc.assert(property, { seed: 3, numRuns: Number(process.env.RUNS ?? 100) });
+  fc.assert(property, { seed: 3, numRuns: 100 });
 }
 
 test('no edit lists an occurrence twice', () => {

@@ -2,9 +2,12 @@ import { isNearHome, type Gazetteer, type HomeArea, type Town } from './gazettee
 import { splitPlaceWords } from './placeWords';
 
 const MAX_NAME_WORDS = 5;
+/** The rest of the name's own part, a region and a country. */
+const MAX_SUFFIX_PARTS = 3;
 /** Villages called Pool, Home and Church exist, so a bare word must name a larger town. */
 const MIN_BARE_NAME_POPULATION = 15_000;
-const MIN_WELL_KNOWN_POPULATION = 100_000;
+const MIN_DISTANT_POPULATION = 5000;
+const MIN_WELL_KNOWN_POPULATION = 50_000;
 /** How many times larger than its next namesake a town must be for the name to mean it. */
 const DOMINANCE_RATIO = 5;
 
@@ -16,9 +19,8 @@ interface Mention {
   areaCodes: string[];
   /** `address` follows a comma or "in"; `phrase` follows any other word. */
   position: 'start' | 'address' | 'phrase';
-  /** The words after the name. */
-  remainder: string;
-  endsPart: boolean;
+  /** The words after the name, up to the end of its own part and of each later part. */
+  suffixes: string[];
 }
 
 /** Splits `text` at its commas and dashes, without postcodes. A leading house number stays. */
@@ -34,7 +36,6 @@ function splitAddressParts(text: string): string[][] {
 function listMentions(gazetteer: Gazetteer, text: string): Mention[] {
   const parts = splitAddressParts(text);
   const mentionsByPart = parts.map((words, partIndex) => {
-    const laterWords = parts.slice(partIndex + 1).flat();
     const mentions: Mention[] = [];
     for (let start = 0; start < words.length; start += 1) {
       const isAddress = start === 0 ? partIndex > 0 : words[start - 1] === 'in';
@@ -43,12 +44,20 @@ function listMentions(gazetteer: Gazetteer, text: string): Mention[] {
         const key = words.slice(start, end).join(' ');
         const towns = gazetteer.towns.get(key);
         if (!towns) continue;
+        const remainder = [words.slice(end), ...parts.slice(partIndex + 1)].slice(
+          0,
+          MAX_SUFFIX_PARTS,
+        );
         mentions.push({
           towns: towns.toSorted((first, second) => second.population - first.population),
           areaCodes: gazetteer.areas.get(key)?.map(({ code }) => code) ?? [],
           position: isAddress ? 'address' : otherPosition,
-          remainder: [...words.slice(end), ...laterWords].join(' '),
-          endsPart: end === words.length,
+          suffixes: remainder.map((_, index) =>
+            remainder
+              .slice(0, index + 1)
+              .flat()
+              .join(' '),
+          ),
         });
       }
     }
@@ -58,8 +67,10 @@ function listMentions(gazetteer: Gazetteer, text: string): Mention[] {
 }
 
 /** "CA" is both California and Canada, so the household's country comes first. */
-function findQualifiedTown({ towns, remainder }: Mention, home: HomeArea): Town | undefined {
-  const matches = towns.filter(({ region }) => region.qualifiers.includes(remainder));
+function findQualifiedTown({ towns, suffixes }: Mention, home: HomeArea): Town | undefined {
+  const matches = towns.filter(({ region }) =>
+    suffixes.some((suffix) => region.qualifiers.includes(suffix)),
+  );
   return matches.find(({ region }) => region.country === home.country) ?? matches[0];
 }
 
@@ -76,8 +87,9 @@ function listPlausibleTowns({ towns, areaCodes }: Mention, { country }: HomeArea
 }
 
 function findUnqualifiedTown(mention: Mention, home: HomeArea): Town | undefined {
-  const { position, remainder, endsPart } = mention;
-  if (!endsPart) return undefined;
+  const { position, suffixes } = mention;
+  // More words in the same part make it a street or venue: "Chicago Avenue".
+  if (suffixes[0]) return undefined;
   const towns = listPlausibleTowns(mention, home);
   const minPopulation = position === 'address' ? 0 : MIN_BARE_NAME_POPULATION;
   const nearbyTown = towns.find(
@@ -87,11 +99,13 @@ function findUnqualifiedTown(mention: Mention, home: HomeArea): Town | undefined
 
   const domesticTowns = towns.filter(({ region }) => region.country === home.country);
   // Unrecognized words after the name may be a county, but they rule out a guess abroad.
-  const worldTown = remainder ? undefined : findDominantTown(towns, MIN_WELL_KNOWN_POPULATION);
+  const worldTown = suffixes.at(-1)
+    ? undefined
+    : findDominantTown(towns, MIN_WELL_KNOWN_POPULATION);
   return (
     findDominantTown(domesticTowns, MIN_WELL_KNOWN_POPULATION) ??
     worldTown ??
-    findDominantTown(domesticTowns, minPopulation)
+    (position === 'address' ? findDominantTown(domesticTowns, MIN_DISTANT_POPULATION) : undefined)
   );
 }
 

@@ -3,9 +3,10 @@ import type { FieldsOf } from '@alcove/shared/contract/resources';
 import { toPlaceKey } from './placeWords';
 import { createRegion, loadAreas, type Region } from './regions';
 
-/** The names that people write, where GeoNames has another. */
+/** Other names of a town, including GeoNames' own, and the name that is shown. */
 const COMMON_NAMES: Record<string, string> = {
   'New York City': 'New York',
+  NYC: 'New York',
   'Washington, D.C.': 'Washington',
 };
 const NEARBY_DISTANCE_KM = 100;
@@ -44,7 +45,11 @@ async function buildGazetteer(): Promise<Gazetteer> {
     const [lon, lat] = loc.coordinates;
     return { name: COMMON_NAMES[name] ?? name, lat, lon, population, region };
   });
-  return { towns: indexByName(towns), areas: indexByName(await loadAreas()) };
+  const townsByKey = indexByName(towns);
+  for (const [alias, name] of Object.entries(COMMON_NAMES)) {
+    townsByKey.set(toPlaceKey(alias), townsByKey.get(toPlaceKey(name)) ?? []);
+  }
+  return { towns: townsByKey, areas: indexByName(await loadAreas()) };
 }
 
 let gazetteerPromise: Promise<Gazetteer> | undefined;
