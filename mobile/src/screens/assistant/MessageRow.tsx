@@ -1,0 +1,49 @@
+import type { AssistantMessage } from '@alcove/shared/contract/assistant';
+import { useRecord } from '@alcove/shared/react/syncHooks';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { useSessionStore } from '../../store/sessionStore';
+import { spacing } from '../../theme';
+import { ReplyBubble, RequestBubble } from './Bubble';
+import { ProposalCard } from './ProposalCard';
+
+interface MessageRowProps {
+  message: AssistantMessage;
+  deviceId: string;
+  onDecide: () => void;
+}
+
+export const MessageRow = memo(function MessageRow({
+  message: { authorId, text, reply },
+  ...cardProps
+}: MessageRowProps) {
+  const isOwn = useSessionStore(({ session }) => session?.user.id === authorId);
+  const member = useRecord('member', authorId);
+  const device = useRecord('device', authorId);
+  // The first lines only read the cards aloud.
+  const lines = reply.text.split('\n').slice(reply.proposals.length);
+
+  return (
+    <View style={styles.row}>
+      <RequestBubble
+        text={text}
+        authorName={isOwn ? undefined : (member?.displayName ?? device?.name)}
+      />
+      {reply.proposals.map((proposal) => (
+        <ProposalCard key={proposal.id} proposal={proposal} {...cardProps} />
+      ))}
+      {lines.length > 0 && (
+        <ReplyBubble>
+          {lines.map((line, index) => (
+            <Text key={index} selectable variant="callout">
+              {line}
+            </Text>
+          ))}
+        </ReplyBubble>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ row: { gap: spacing.sm } });
