@@ -8,7 +8,7 @@ import type { PROPOSAL_STRINGS } from './proposalStrings';
 type WithoutPluralSuffix<Key> = Key extends `${infer Base}_${string}` ? Base : Key;
 type StringKey = WithoutPluralSuffix<keyof typeof PROPOSAL_STRINGS>;
 
-export interface CardContext extends DateFormatter {
+export interface CardContext extends Pick<DateFormatter, 'formatDate' | 'formatTime'> {
   /** Translates a key of the `proposals` namespace. */
   t: (key: StringKey, values: Record<string, string | number>) => string;
   timeZone: string;
@@ -33,7 +33,7 @@ export interface CardContent {
 
 const REFERENCE_SUNDAY = '2024-01-07';
 
-export function formatWeekdays(weekdays: number[], { formatDate }: DateFormatter): string[] {
+export function formatWeekdays(weekdays: number[], { formatDate }: Pick<DateFormatter, 'formatDate'>): string[] {
   const style = weekdays.length > 3 ? 'weekdayShort' : 'weekdayLong';
   return weekdays.map((weekday) => formatDate(addDays(REFERENCE_SUNDAY, weekday), style));
 }

@@ -82,7 +82,7 @@ export type Proposal = z.infer<typeof proposalSchema>;
 const replySchema = z.object({
   /** `clarify` asks for a missing part; `none` means that there is nothing to do. */
   kind: z.enum(['proposal', 'answer', 'clarify', 'none']),
-  /** Plain text that is complete when read aloud without the cards. */
+  /** Plain text. It begins with one line for each proposal, which reads its card aloud. */
   text: z.string(),
   /** Suggested next messages. */
   choices: z.array(z.string()),

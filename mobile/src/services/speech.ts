@@ -2,6 +2,8 @@ export interface RecognitionOptions {
   signal: AbortSignal;
   /** Names that the recognizer should prefer. */
   expectedPhrases: string[];
+  /** The speaker is answering a question, perhaps with a single word. */
+  isAnswer: boolean;
   /** Receives everything heard so far. */
   onTranscript: (transcript: string) => void;
   /** Receives the input level, from 0 to 1. */

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { formatDate, formatShortTime, formatTime } from '../../locales/formatting';
+import { formatDate, formatTime } from '../../locales/formatting';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 const ACTION_ICONS: Record<ProposedAction['kind'], IconName> = {
@@ -46,7 +46,6 @@ export function CardSummary({ action, isOpen, isDiscarded }: CardSummaryProps) {
     today,
     formatDate,
     formatTime,
-    formatShortTime,
   });
   const openColor = action.kind === 'deleteEvent' ? 'danger' : 'accent';
   const headingColor = isOpen ? openColor : 'secondary';

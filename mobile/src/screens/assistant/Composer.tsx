@@ -43,6 +43,12 @@ export function Composer({
     if (isEmpty) inputRef.current?.clear();
   }, [isEmpty]);
 
+  // Some keyboards deliver Enter as text instead of as a submission.
+  function changeText(text: string): void {
+    if (text !== `${draft}\n`) onChangeDraft(text);
+    else if (canSend) onSend();
+  }
+
   function startListening(): void {
     Keyboard.dismiss();
     void voice.startVoice(draft);
@@ -75,9 +81,7 @@ export function Composer({
             enterKeyHint="send"
             submitBehavior="submit"
             value={draft}
-            onChangeText={(text) =>
-              text === `${draft}\n` ? canSend && onSend() : onChangeDraft(text)
-            }
+            onChangeText={changeText}
             onSubmitEditing={canSend ? onSend : undefined}
             style={[StyleSheet.absoluteFill, styles.text]}
           />
@@ -125,4 +129,5 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
   },
   hidden: { opacity: 0 },
+  send: { backgroundColor: colors.accent },
 });

@@ -1,6 +1,6 @@
 import { parseSpokenDecision } from '@alcove/shared/assistant/spokenDecision';
 import { sendMessageEndpoint } from '@alcove/shared/contract/assistant';
-import { randomUUID } from 'expo-crypto';
+import { useSyncClient } from '@alcove/shared/react/syncHooks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPaywallForError, useApi } from '../../api/ApiProvider';
@@ -32,6 +32,7 @@ export type MessageSender = ReturnType<typeof useMessageSender>;
 export function useMessageSender(deviceId: string) {
   const { t } = useTranslation(['assistant', 'proposals']);
   const api = useApi();
+  const { createId } = useSyncClient();
   const userId = useSessionStore(({ session }) => session?.user.id);
   const history = useHistoryCache(deviceId);
   const { mutateAsync: decideProposal } = useProposalDecision(deviceId);
@@ -44,7 +45,7 @@ export function useMessageSender(deviceId: string) {
     ]);
   }
 
-  async function sendMessage(text: string, id: string = randomUUID()): Promise<SpokenResponse> {
+  async function sendMessage(text: string, id = createId()): Promise<SpokenResponse> {
     const request = new AbortController();
     replaceUnanswered(id, { id, text, request });
     try {

@@ -45,12 +45,13 @@ export function useVoiceConversation({ setDraft, submitDraft }: VoiceCallbacks) 
     }, [stopVoice]),
   );
 
-  async function takeTurns(typedText: string, signal: AbortSignal): Promise<void> {
+  async function takeTurns(typedText: string, signal: AbortSignal, isAnswer = false): Promise<void> {
     const appendToTypedText = (text: string) => `${typedText.trimEnd()} ${text}`.trim();
     setStatus('listening');
     const utterance = await recordUtterance(speech, {
       signal,
-      expectedPhrases: [
+      isAnswer,
+ expectedPhrases: [
         ...members.map(({ displayName }) => displayName),
         ...lists.map(({ name }) => name),
       ],
@@ -67,7 +68,7 @@ export function useVoiceConversation({ setDraft, submitDraft }: VoiceCallbacks) 
       setStatus('speaking');
       await speech.speakText(response.text.replaceAll('• ', ''), signal);
     }
-    if (response.expectsAnswer && !signal.aborted) await takeTurns('', signal);
+    if (response.expectsAnswer && !signal.aborted) await takeTurns('', signal, true);
   }
 
   async function startVoice(typedText: string): Promise<void> {

@@ -22,6 +22,7 @@ async function hasOnDeviceModel(language: string): Promise<boolean> {
 async function recognizeSpeech({
   signal,
   expectedPhrases,
+ isAnswer,
   onTranscript,
   onLevel,
 }: RecognitionOptions): Promise<void> {
@@ -64,6 +65,8 @@ async function recognizeSpeech({
       continuous: true,
       interimResults: true,
       contextualStrings: expectedPhrases,
+      // Android's default language model often returns nothing for a single word.
+ androidIntentOptions: { EXTRA_LANGUAGE_MODEL: isAnswer ? 'web_search' : 'free_form' },
       volumeChangeEventOptions: { enabled: true },
       // The default `measurement` mode would leave the spoken reply very quiet.
       iosCategory: {
