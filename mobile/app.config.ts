@@ -49,6 +49,14 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-localization',
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission:
+          'Alcove listens when you tap the microphone to talk to the assistant.',
+        speechRecognitionPermission: 'Alcove turns what you say to the assistant into text.',
+      },
+    ],
     'expo-sqlite',
     'expo-video',
     'expo-web-browser',

@@ -1,6 +1,7 @@
 import type { DevServerOptions } from '../server/devServer';
 import { startCalendarProviders } from './calendars/calendarProviders';
 import { startForecastServer } from './forecastServer';
+import { startLanguageModelServer } from './languageModelServer';
 import type { StandIn } from './standIn';
 
 function mergeServerOptions(standIns: StandIn[]): DevServerOptions {
@@ -19,6 +20,7 @@ export async function startStandIns({ calendarPort = 0 } = {}) {
   const standInsByName = {
     calendars: await startCalendarProviders(calendarPort),
     forecasts: await startForecastServer(),
+    languageModel: await startLanguageModelServer(),
   };
   const standIns = Object.values<StandIn>(standInsByName);
   return {

@@ -33,7 +33,10 @@ export interface CardContent {
 
 const REFERENCE_SUNDAY = '2024-01-07';
 
-export function formatWeekdays(weekdays: number[], { formatDate }: Pick<DateFormatter, 'formatDate'>): string[] {
+export function formatWeekdays(
+  weekdays: number[],
+  { formatDate }: Pick<DateFormatter, 'formatDate'>,
+): string[] {
   const style = weekdays.length > 3 ? 'weekdayShort' : 'weekdayLong';
   return weekdays.map((weekday) => formatDate(addDays(REFERENCE_SUNDAY, weekday), style));
 }

@@ -7,6 +7,7 @@ import { browserGallery } from './browserGallery';
 import { createBrowserUploadFiles } from './browserUploadFiles';
 import { createLocalBilling } from './localBilling';
 import { isSwitchEnabled } from './switches';
+import { browserSpeech } from './browserSpeech';
 
 interface BrowserServicesOptions {
   apiUrl: string;
@@ -35,6 +36,7 @@ export function createBrowserServices({
     gallery: browserGallery,
     uploadFiles: createBrowserUploadFiles(storageName),
     openAuthSession: openBrowserAuthSession,
+    speech: browserSpeech,
     openSystemSettings: () => alert('A phone opens its system settings here.'),
   };
 }

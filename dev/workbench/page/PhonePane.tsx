@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { buildPhoneUrl } from '../../phoneUrl';
 import type { WorkbenchState } from '../workbenchState';
+import { SpeechForm } from './SpeechForm';
 import { callWorkbench } from './workbenchApi';
 
 interface PhonePaneProps extends Pick<WorkbenchState, 'apiUrl' | 'phoneOrigin'> {
@@ -26,14 +27,17 @@ export function PhonePane({ apiUrl, phoneOrigin, email, enabledSwitches }: Phone
   useEffect(sendSwitches);
 
   return (
-    <iframe
-      key={url}
-      ref={frameRef}
-      title="Phone"
-      className="phone"
-      src={url}
-      allow="microphone; clipboard-write; autoplay"
-      onLoad={sendSwitches}
-    />
+    <div>
+      <iframe
+        key={url}
+        ref={frameRef}
+        title="Phone"
+        className="phone"
+        src={url}
+        allow="microphone; clipboard-write; autoplay"
+        onLoad={sendSwitches}
+      />
+      <SpeechForm frameRef={frameRef} />
+    </div>
   );
 }

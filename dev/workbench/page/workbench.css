@@ -56,6 +56,13 @@ iframe {
   width: 390px;
   height: 844px;
 }
+.speech {
+  width: 402px;
+  display: grid;
+  grid-template-columns: 1fr auto;
+  gap: 6px;
+  margin-top: 6px;
+}
 .walls {
   flex: 1;
   min-width: 420px;

@@ -3,6 +3,7 @@ import type { Feature } from '@alcove/shared/contract/tiers';
 import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
 import { AlbumsScreen } from '../screens/albums/AlbumsScreen';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -29,6 +30,12 @@ export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
   frame: [
     { name: 'Albums', icon: 'images-outline', component: AlbumsScreen, feature: 'albums' },
     { name: 'Videos', icon: 'videocam-outline', component: VideosScreen, feature: 'videos' },
+    {
+      name: 'Assistant',
+      icon: 'sparkles-outline',
+      component: AssistantScreen,
+      feature: 'assistant',
+    },
     SETTINGS_TAB,
   ],
   calendar: [

@@ -4,6 +4,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Bluetooth } from './bluetooth';
 import type { Gallery } from './gallery';
+import type { Speech } from './speech';
 import type { UploadFiles } from './uploadFiles';
 
 export type SecureStore = Omit<KeyValueStorage, 'getAllKeys'>;
@@ -50,6 +51,7 @@ export interface AppServices {
   uploadFiles: UploadFiles;
   /** Shows a sign-in page. Resolves to the address that it returned to, unless it was closed. */
   openAuthSession: (url: string) => Promise<string | undefined>;
+  speech: Speech;
   openSystemSettings: () => void;
 }
 

@@ -45,13 +45,17 @@ export function useVoiceConversation({ setDraft, submitDraft }: VoiceCallbacks) 
     }, [stopVoice]),
   );
 
-  async function takeTurns(typedText: string, signal: AbortSignal, isAnswer = false): Promise<void> {
+  async function takeTurns(
+    typedText: string,
+    signal: AbortSignal,
+    isAnswer = false,
+  ): Promise<void> {
     const appendToTypedText = (text: string) => `${typedText.trimEnd()} ${text}`.trim();
     setStatus('listening');
     const utterance = await recordUtterance(speech, {
       signal,
       isAnswer,
- expectedPhrases: [
+      expectedPhrases: [
         ...members.map(({ displayName }) => displayName),
         ...lists.map(({ name }) => name),
       ],

@@ -11,6 +11,7 @@ import { nativeGallery } from './nativeGallery';
 import { nativeUploadFiles } from './nativeUploadFiles';
 import { openAuthSession } from './openAuthSession';
 import { shareLink } from './shareLink';
+import { nativeSpeech } from './nativeSpeech';
 import { openSqliteCopyStorage } from './sqliteCopyStorage';
 
 export function createNativeServices(): AppServices {
@@ -31,6 +32,7 @@ export function createNativeServices(): AppServices {
     gallery: nativeGallery,
     uploadFiles: nativeUploadFiles,
     openAuthSession,
+    speech: nativeSpeech,
     openSystemSettings: () => void Linking.openSettings(),
   };
 }

@@ -22,7 +22,7 @@ async function hasOnDeviceModel(language: string): Promise<boolean> {
 async function recognizeSpeech({
   signal,
   expectedPhrases,
- isAnswer,
+  isAnswer,
   onTranscript,
   onLevel,
 }: RecognitionOptions): Promise<void> {
@@ -66,7 +66,7 @@ async function recognizeSpeech({
       interimResults: true,
       contextualStrings: expectedPhrases,
       // Android's default language model often returns nothing for a single word.
- androidIntentOptions: { EXTRA_LANGUAGE_MODEL: isAnswer ? 'web_search' : 'free_form' },
+      androidIntentOptions: { EXTRA_LANGUAGE_MODEL: isAnswer ? 'web_search' : 'free_form' },
       volumeChangeEventOptions: { enabled: true },
       // The default `measurement` mode would leave the spoken reply very quiet.
       iosCategory: {

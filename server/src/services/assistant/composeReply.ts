@@ -55,7 +55,10 @@ function combineOutcomes(outcomes: Outcome[]): Omit<Turn, 'closure'> {
   const kind =
     KINDS_BY_PRIORITY.find((candidate) => outcomes.some((outcome) => outcome.kind === candidate)) ??
     'none';
-  const text = outcomes.toSorted((first, second) => Number(!first.action) - Number(!second.action)).map((outcome) => outcome.text).join('\n');
+  const text = outcomes
+    .toSorted((first, second) => Number(!first.action) - Number(!second.action))
+    .map((outcome) => outcome.text)
+    .join('\n');
   const choices = outcomes.findLast((outcome) => outcome.choices)?.choices ?? [];
   return { reply: { kind, text, choices, proposals }, topics };
 }
