@@ -20,7 +20,11 @@ function WeekPage({ pager, weekIndex, children }: WeekPageProps) {
     };
   });
   return (
-    <Animated.View aria-hidden={weekIndex !== pager.weekIndex} style={[styles.page, slideStyle]}>
+    <Animated.View
+      pointerEvents="box-none"
+      aria-hidden={weekIndex !== pager.weekIndex}
+      style={[styles.page, slideStyle]}
+    >
       {children}
     </Animated.View>
   );
@@ -34,7 +38,7 @@ interface WeekPagesProps {
 /** Covers its parent, right of the gutter, with the pager's sliding weeks. */
 export function WeekPages({ pager, renderWeek }: WeekPagesProps) {
   return (
-    <View style={[styles.page, styles.viewport]}>
+    <View pointerEvents="box-none" style={[styles.page, styles.viewport]}>
       {pager.mountedIndexes.map((weekIndex) => (
         <WeekPage key={weekIndex} pager={pager} weekIndex={weekIndex}>
           {renderWeek(weekIndex)}
@@ -45,6 +49,6 @@ export function WeekPages({ pager, renderWeek }: WeekPagesProps) {
 }
 
 const styles = StyleSheet.create({
-  page: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  page: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   viewport: { left: GUTTER_WIDTH, overflow: 'hidden' },
 });
