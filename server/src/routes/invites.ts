@@ -27,7 +27,7 @@ export function createInviteRoutes(services: Services): Route[] {
 
   return [
     defineRoute(createInviteEndpoint, async ({ caller }) => {
-      await consumeRateLimit(creationLimiter, caller.householdId);
+      await consumeRateLimit(creationLimiter, caller.id);
       return { url: await createInvite(services, caller.householdId) };
     }),
     defineRoute(listInvitesEndpoint, ({ caller }) => listInvites(services, caller.householdId)),
