@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@alcove/shared/calendar/dates';
 import { toLocalDateTime } from '@alcove/shared/calendar/timeZones';
 import { useClockSelector } from '@alcove/shared/react/clockHooks';
 import { useHousehold } from '@alcove/shared/react/syncHooks';
@@ -5,11 +6,15 @@ import { create } from 'zustand';
 import { useDeviceSettings } from './deviceHooks';
 import { isSleepScheduled } from './sleepSchedule';
 
+const BRIEF_WAKE_DURATION_MS = 2 * MINUTE_MS;
+const DUCKED_GAIN = 0.1;
+
 interface Overrides {
   /** The number of activities, such as a touch or a playing video, that need the screen on. */
   wakeHoldCount: number;
   isSleepRequested: boolean;
   volume: number | null;
+  isDucked: boolean;
 }
 
 /** Temporary departures from the owner's settings. They are never stored or reported. */
@@ -17,6 +22,7 @@ export const useOverrideStore = create<Overrides>(() => ({
   wakeHoldCount: 0,
   isSleepRequested: false,
   volume: null,
+  isDucked: false,
 }));
 
 /** Wakes the screen and keeps it awake until the returned function is called. */
@@ -27,6 +33,14 @@ export function acquireWakeHold(): () => void {
   }));
   return () =>
     useOverrideStore.setState(({ wakeHoldCount }) => ({ wakeHoldCount: wakeHoldCount - 1 }));
+}
+
+export function wakeBriefly(): void {
+  setTimeout(acquireWakeHold(), BRIEF_WAKE_DURATION_MS);
+}
+
+export function requestSleep(): void {
+  useOverrideStore.setState({ isSleepRequested: true });
 }
 
 export function useIsSleepScheduled(): boolean {
@@ -45,8 +59,28 @@ export function useIsAsleep(): boolean {
   );
 }
 
-/** Returns the effective volume, from 0 to 100. */
+/** Returns the volume from 0 to 100, given the owner's `volumeSetting`. */
+export function getVolume(volumeSetting: number): number {
+  return useOverrideStore.getState().volume ?? volumeSetting;
+}
+
+/** Changes the volume by `step` and returns the result. */
+export function adjustVolume(volumeSetting: number, step: number): number {
+  const volume = Math.min(100, Math.max(0, getVolume(volumeSetting) + step));
+  useOverrideStore.setState({ volume });
+  return volume;
+}
+
+/** Lowers the sound of videos until the returned function is called. */
+export function duckVolume(): () => void {
+  useOverrideStore.setState({ isDucked: true });
+  return () => useOverrideStore.setState({ isDucked: false });
+}
+
+/** Returns the effective volume of videos, from 0 to 100. */
 export function useVolume(): number {
-  const { volume } = useDeviceSettings();
-  return useOverrideStore((overrides) => overrides.volume ?? volume);
+  const settings = useDeviceSettings();
+  return useOverrideStore(
+    ({ volume, isDucked }) => (volume ?? settings.volume) * (isDucked ? DUCKED_GAIN : 1),
+  );
 }
