@@ -1,3 +1,4 @@
+import { serveSpeechModel } from '@alcove/display/speechModelPlugin';
 import { createSession } from '@alcove/server/services/auth/sessions';
 import { DEVICE_TYPES } from '@alcove/shared/contract/roles';
 import react from '@vitejs/plugin-react';
@@ -61,7 +62,9 @@ export async function startWorkbench(options: WorkbenchOptions): Promise<void> {
   const vite = await createViteServer({
     root: resolveProjectPath('dev/workbench/page'),
     publicDir: resolveProjectPath('display/public'),
-    plugins: [react()],
+    plugins: [react(), serveSpeechModel()],
+    // Vite would find the speech worker's imports only when it starts, and then reload the page.
+    optimizeDeps: { include: ['soundswallower', 'fft.js'] },
     appType: 'mpa',
     logLevel: 'warn',
     server: { middlewareMode: true, hmr: { host: '127.0.0.1', port: options.port + 3 } },

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { CalendarScreen } from '../calendar/CalendarScreen';
 import { CenteredPage } from '../components/CenteredPage';
 import { FrameScreen } from '../frame/FrameScreen';
+import { VoiceControl } from '../voice/VoiceControl';
 import styles from './device.module.css';
 import { useDevice, useSettingsReport } from './deviceHooks';
 import { useNoticeStore } from './noticeStore';
@@ -26,6 +27,7 @@ function LoadedDeviceScreen() {
   return (
     <>
       {type === 'frame' ? <FrameScreen /> : <CalendarScreen />}
+      {type === 'frame' && <VoiceControl />}
       {notice && (
         <p role="status" className={styles.notice}>
           {notice}

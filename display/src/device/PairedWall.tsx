@@ -28,7 +28,7 @@ export function PairedWall({
   const [loadedClient, setLoadedClient] = useState<SyncClient>();
 
   const handleRemoval = useEffectEvent(async (client: SyncClient) => {
-    await eraseWallData(client, queryClient, services.storageName);
+    await eraseWallData(client, queryClient, services);
     await onRemoved();
   });
 

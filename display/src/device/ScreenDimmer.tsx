@@ -1,16 +1,9 @@
-import { MINUTE_MS } from '@alcove/shared/calendar/dates';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import styles from './device.module.css';
 import { useDeviceSettings } from './deviceHooks';
-import {
-  acquireWakeHold,
-  useIsAsleep,
-  useIsSleepScheduled,
-  useOverrideStore,
-} from './overrideStore';
+import { useIsAsleep, useIsSleepScheduled, useOverrideStore, wakeBriefly } from './overrideStore';
 
-const TOUCH_WAKE_DURATION_MS = 2 * MINUTE_MS;
 /** Brightness 0 stays faintly readable, so that it is not mistaken for sleep. */
 const MAX_DIMMING_OPACITY = 0.85;
 
@@ -26,7 +19,6 @@ export function ScreenDimmer() {
   useEffect(() => useOverrideStore.setState({ volume: null }), [volume]);
 
   if (isAsleep) {
-    const wakeBriefly = () => setTimeout(acquireWakeHold(), TOUCH_WAKE_DURATION_MS);
     return <button aria-label={t('wake')} className={styles.sleep} onClick={wakeBriefly} />;
   }
   const opacity = (1 - brightness / 100) * MAX_DIMMING_OPACITY;
