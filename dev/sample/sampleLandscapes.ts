@@ -34,8 +34,8 @@ function drawRidges(landscape: Landscape, seed: number, width: number, horizonY:
       return `${step * 8},${horizonY - distance * (95 + 42 * height)}`;
     });
     const outline = `0,${horizonY} ${points.join(' ')} ${width},${horizonY}`;
-    // The horizon colour shows through the distant ridges as haze.
-    return `<polygon points="${outline}" fill="${landscape.skyColors[2]}"/>
+    // The sky's colour shows through the distant ridges as haze.
+    return `<polygon points="${outline}" fill="${landscape.skyColors[1]}"/>
       <polygon points="${outline}" fill="url(#land)" opacity="${1.2 - distance * 0.22}"/>`;
   });
   return ridges.join('');

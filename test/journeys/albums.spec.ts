@@ -96,7 +96,9 @@ test('the slideshow advances from its cache after a restart without a network', 
   await expect(wall.getByRole('img', { name: 'Newer' })).toBeVisible();
   await expect(wall.getByRole('img', { name: 'Older' })).toBeVisible();
 
-  await restartOffline(wall);
+  await wall.waitForFunction(() => navigator.serviceWorker.controller);
+  await wall.context().setOffline(true);
+  await wall.reload();
 
   await expect(wall.getByRole('img', { name: 'Newer' })).toBeVisible();
   await expect(wall.getByRole('img', { name: 'Older' })).toBeVisible();

@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoresPanel, useTodaysChores } from './ChoresPanel';
 import { ListPanel } from './ListPanel';
-import styles from './panels.module.css';
+import { PagedArea } from './PagedArea';
 
 /** How long an item checked on the wall stays in view, so that a wrong touch can be undone. */
 const CHECKED_ITEM_TIMEOUT_MS = 10_000;
@@ -34,11 +34,11 @@ export function HouseholdPanels() {
 
   if (todaysChores.length === 0 && lists.length === 0) return null;
   return (
-    <aside aria-label={t('title')} className={styles.panels}>
+    <PagedArea label={t('title')}>
       {todaysChores.length > 0 && <ChoresPanel entries={todaysChores} />}
       {lists.map((list) => (
         <ListPanel key={list.id} {...list} onToggleItem={addTouchedItemId} />
       ))}
-    </aside>
+    </PagedArea>
   );
 }

@@ -16,7 +16,7 @@ export function Panel({ title, remainingCount, children }: PanelProps) {
         <h2>{title}</h2>
         <span>{t('remaining', { count: remainingCount })}</span>
       </header>
-      <div className={styles.body}>{children}</div>
+      {children}
     </section>
   );
 }

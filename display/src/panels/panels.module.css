@@ -1,30 +1,38 @@
-/* Short panels take only their own height, and long ones share the rest equally. */
 .panels {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  grid-auto-rows: minmax(6.3rem, max-content);
-  gap: 0.7rem;
-  min-width: 0;
-  min-height: 0;
   height: 100%;
   overflow: auto;
+  scroll-behavior: smooth;
   scrollbar-width: none;
 }
-@media (orientation: portrait) {
-  .panels {
-    grid-template: minmax(0, 1fr) / none;
-    grid-auto-columns: minmax(14rem, 1fr);
-    grid-auto-flow: column;
-  }
-}
-
 .panel {
-  display: flex;
-  flex-direction: column;
-  min-height: 0;
+  padding: 0.6rem 1rem;
   border-radius: 1rem;
   background: var(--card);
 }
+@media (orientation: landscape) {
+  .panels {
+    mask-image: linear-gradient(to top, transparent, black 1.4rem);
+  }
+  .panel {
+    margin-bottom: 0.7rem;
+  }
+}
+/* A long panel continues in the next column. */
+@media (orientation: portrait) {
+  .panels {
+    margin-inline: -0.35rem;
+    columns: 14rem;
+    column-fill: auto;
+    column-gap: 0;
+  }
+  .panel {
+    min-height: 100%;
+    margin-inline: 0.35rem;
+    box-decoration-break: clone;
+    break-before: column;
+  }
+}
+
 .header,
 .member {
   display: flex;
@@ -32,6 +40,7 @@
   justify-content: space-between;
   gap: 0.6rem;
   white-space: nowrap;
+  break-after: avoid;
 }
 .header h2,
 .member h3 {
@@ -39,18 +48,12 @@
   text-overflow: ellipsis;
 }
 .header {
-  padding: 0.8rem 1rem 0.3rem;
+  padding: 0.2rem 0;
   color: var(--secondary);
 }
 .header h2 {
   font-size: 1.25rem;
   color: var(--text);
-}
-.body {
-  padding: 0 1rem 0.7rem;
-  overflow-y: auto;
-  scrollbar-width: none;
-  mask-image: linear-gradient(to top, transparent, black 1rem);
 }
 .member {
   padding-top: 0.4rem;
@@ -70,6 +73,7 @@
   padding: 0.2rem 0;
   font-size: 1.2rem;
   text-align: start;
+  break-inside: avoid;
 }
 .checkbox {
   display: grid;

@@ -3,9 +3,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/describeError';
+import { ComposerInput } from '../../components/ComposerInput';
 import { ErrorText } from '../../components/ErrorText';
 import { IconButton } from '../../components/IconButton';
-import { TextInput, type TextInputHandle } from '../../components/TextInput';
+import type { TextInputHandle } from '../../components/TextInput';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { colors, sizes, spacing } from '../../theme';
 
@@ -28,6 +29,7 @@ export function ItemComposer({ onAdd }: ItemComposerProps) {
     if (result.data.length > 0 && !(await onAdd(result.data))) setDraft({ text });
   }
 
+  // A line break comes from a pasted list, or from a keyboard that delivers Return as text.
   function handleTextChange(text: string) {
     const hasNewLineBreak = LINE_BREAK_PATTERN.test(text) && !LINE_BREAK_PATTERN.test(draft.text);
     if (hasNewLineBreak) void addItems(text);
@@ -38,18 +40,14 @@ export function ItemComposer({ onAdd }: ItemComposerProps) {
     <View style={[styles.composer, { paddingBottom }]}>
       <ErrorText message={draft.error} />
       <View style={styles.controls}>
-        {/* A single-line input would replace the line breaks of a pasted list with spaces. */}
-        <TextInput
+        <ComposerInput
           ref={inputRef}
           aria-label={t('items.new')}
           placeholder={t('items.new')}
-          multiline
-          submitBehavior="submit"
           enterKeyHint="next"
           value={draft.text}
           onChangeText={handleTextChange}
           onSubmitEditing={({ nativeEvent }) => addItems(nativeEvent.text)}
-          style={styles.input}
         />
         <IconButton
           icon="add"
@@ -74,13 +72,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  input: {
-    flex: 1,
-    maxHeight: sizes.touchTarget * 3,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm + spacing.xs,
-    borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.raised,
-  },
   addButton: { backgroundColor: colors.accent },
 });
