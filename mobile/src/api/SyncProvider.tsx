@@ -1,6 +1,7 @@
 import { SyncContext } from '@alcove/shared/react/syncHooks';
 import type { SyncClient } from '@alcove/shared/sync/SyncClient';
 import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useEffect, type ReactNode } from 'react';
 import { ErrorState } from '../components/ErrorState';
 import { useServices } from '../services/services';
@@ -15,11 +16,12 @@ interface SyncProviderProps {
   children: ReactNode;
 }
 
-/** Erases the copy if the session or membership has ended. A signed-out user's queue is kept. */
+/** Erases the copy and cached photos if the session or membership has ended. A signed-out user's queue is kept. */
 async function releaseClient(client: SyncClient): Promise<void> {
   const { session } = useSessionStore.getState();
-  if (session?.user.householdId === client.householdId) client.disconnect();
-  else await client.eraseLocalData({ keepQueue: session === null });
+  if (session?.user.householdId === client.householdId) return client.disconnect();
+  await client.eraseLocalData({ keepQueue: session === null });
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
 }
 
 export function SyncProvider({ householdId, userId, children }: SyncProviderProps) {

@@ -1,4 +1,4 @@
-import { ApiError } from '@alcove/shared/contract/errors';
+import { ApiError, NO_RESPONSE_STATUS } from '@alcove/shared/contract/errors';
 import { useSyncClient } from '@alcove/shared/react/syncHooks';
 import type { SyncClient } from '@alcove/shared/sync/SyncClient';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
@@ -26,6 +26,15 @@ export function useUploads(targetId: string): Upload[] {
   );
 }
 
+/** Rejects with a temporary failure while edits that can be sent are still queued. */
+async function flushEdits(client: SyncClient): Promise<void> {
+  if (client.status.getState().pendingCount > 0) await client.synchronize();
+  const { pendingCount, failedEntries } = client.status.getState();
+  if (pendingCount > 0 && failedEntries.length === 0) {
+    throw new ApiError(NO_RESPONSE_STATUS, 'network_error', `${pendingCount} edits are queued`);
+  }
+}
+
 function createUploadQueue(services: AppServices, client: SyncClient): UploadQueue {
   return new UploadQueue({
     api: client.api,
@@ -33,8 +42,8 @@ function createUploadQueue(services: AppServices, client: SyncClient): UploadQue
     storage: services.keyValueStorage,
     ownerKey: `${client.householdId}/${client.actorId}`,
     createId: client.createId,
-    async flushTargets() {
-      if (client.status.getState().pendingCount > 0) await client.synchronize();
+    async flushTargets({ kind }) {
+      if (kind === 'photo') await flushEdits(client);
     },
     onUploaded: () => client.synchronize(),
     onFailed(error) {

@@ -21,7 +21,7 @@ interface UploadQueueOptions {
   ownerKey: string;
   createId: () => string;
   /** Awaited before each part, because a target can be an album whose creation is still queued. */
-  flushTargets?: () => Promise<void>;
+  flushTargets?: (upload: Upload) => Promise<void>;
   /** The upload stays listed until this resolves, so that its result can replace it seamlessly. */
   onUploaded: (upload: Upload) => Promise<void>;
   onFailed: (error: unknown) => void;
@@ -110,7 +110,7 @@ export class UploadQueue {
 
   private async sendPart(upload: Upload, signal: AbortSignal): Promise<void> {
     const { id, sizeBytes } = upload;
-    await this.options.flushTargets?.();
+    await this.options.flushTargets?.(upload);
     const { status, receivedBytes } = await sendNextPart(upload, {
       ...this.options,
       signal,

@@ -1,17 +1,13 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { ComposerInput } from '../../components/ComposerInput';
 import { ErrorText } from '../../components/ErrorText';
 import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
-import { TextInput, type TextInputHandle } from '../../components/TextInput';
 import { useServices } from '../../services/services';
 import { colors, sizes, spacing } from '../../theme';
 import { MicrophoneButton } from './MicrophoneButton';
 import type { VoiceConversation } from './useVoiceConversation';
-
-const MAX_LINE_COUNT = 5;
 
 interface ComposerProps {
   draft: string;
@@ -34,14 +30,7 @@ export function Composer({
 }: ComposerProps) {
   const { t } = useTranslation(['assistant', 'common']);
   const { openSystemSettings } = useServices();
-  const inputRef = useRef<TextInputHandle>(null);
-  const isEmpty = draft === '';
   const canSend = draft.trim() !== '' && !errorMessage && !isWaiting;
-
-  // iOS can leave sent text in a multiline input, so it is also cleared natively.
-  useEffect(() => {
-    if (isEmpty) inputRef.current?.clear();
-  }, [isEmpty]);
 
   // Some keyboards deliver Enter as text instead of as a submission.
   function changeText(text: string): void {
@@ -68,24 +57,14 @@ export function Composer({
       )}
       <ErrorText message={errorMessage} />
       <View style={styles.row}>
-        <View style={styles.field}>
-          {/* The hidden copy sets the height, which must also follow dictated text. */}
-          <Text aria-hidden numberOfLines={MAX_LINE_COUNT} style={[styles.text, styles.hidden]}>
-            {`${draft} `}
-          </Text>
-          <TextInput
-            ref={inputRef}
-            multiline
-            aria-label={t('message')}
-            placeholder={t(voice.status === 'listening' ? 'voice.listening' : 'placeholder')}
-            enterKeyHint="send"
-            submitBehavior="submit"
-            value={draft}
-            onChangeText={changeText}
-            onSubmitEditing={canSend ? onSend : undefined}
-            style={[StyleSheet.absoluteFill, styles.text]}
-          />
-        </View>
+        <ComposerInput
+          aria-label={t('message')}
+          placeholder={t(voice.status === 'listening' ? 'voice.listening' : 'placeholder')}
+          enterKeyHint="send"
+          value={draft}
+          onChangeText={changeText}
+          onSubmitEditing={canSend ? onSend : undefined}
+        />
         <MicrophoneButton voice={voice} onStart={startListening} />
         {isWaiting ? (
           <IconButton
@@ -120,14 +99,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  field: { flex: 1, borderRadius: sizes.touchTarget / 2, backgroundColor: colors.raised },
-  text: {
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm + spacing.xs,
-    paddingBottom: spacing.sm + spacing.xs,
-    textAlignVertical: 'top',
-  },
-  hidden: { opacity: 0 },
   send: { backgroundColor: colors.accent },
 });
