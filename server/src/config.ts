@@ -18,6 +18,12 @@ const configSchema = z.object({
   DEFAULT_TIER: z.enum(TIERS).default('none'),
 
   MEDIA_DIRECTORY: z.string().default('.data/media'),
+  /** When set, media is stored at this S3-compatible endpoint instead of in `MEDIA_DIRECTORY`. */
+  S3_URL: httpUrlSchema.optional(),
+  S3_BUCKET: z.string().default('alcove'),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().default(''),
+  S3_SECRET_ACCESS_KEY: z.string().default(''),
 
   WEATHER_URL: httpUrlSchema.optional(),
 
@@ -39,15 +45,33 @@ const configSchema = z.object({
 
 export type Config = z.infer<typeof configSchema>;
 
+/** Settings that are required once another is set. */
+const DEPENDENT_SETTINGS = [
+  { name: 'S3_ACCESS_KEY_ID', requiredBy: 'S3_URL' },
+  { name: 'S3_SECRET_ACCESS_KEY', requiredBy: 'S3_URL' },
+  { name: 'GOOGLE_CLIENT_SECRET', requiredBy: 'GOOGLE_CLIENT_ID' },
+  { name: 'MICROSOFT_CLIENT_SECRET', requiredBy: 'MICROSOFT_CLIENT_ID' },
+] as const;
+
+function checkDependentSettings(config: Config, context: z.RefinementCtx): void {
+  for (const { name, requiredBy } of DEPENDENT_SETTINGS) {
+    if (config[requiredBy] && !config[name]) {
+      context.addIssue({ code: 'custom', path: [name], message: `is required with ${requiredBy}` });
+    }
+  }
+}
+
 /** Throws an error that names each missing or invalid setting. An empty value counts as unset. */
 export function loadConfig(environment: Record<string, string | undefined>): Config {
   const settings = Object.entries(environment).map(([name, value]) => [
     name,
     value?.trim() || undefined,
   ]);
-  const result = configSchema.safeParse(Object.fromEntries(settings), {
-    error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
-  });
+  const result = configSchema
+    .superRefine(checkDependentSettings)
+    .safeParse(Object.fromEntries(settings), {
+      error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
+    });
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   throw new Error(['Invalid settings', ...problems].join('\n  '));

@@ -7,6 +7,7 @@ import { migrateDatabase, openDatabase } from './services/database/database';
 import { LiveBus } from './services/live/LiveBus';
 import { SocketServer } from './services/live/SocketServer';
 import { createDirectoryMediaStore } from './services/media/directoryMediaStore';
+import { createS3MediaStore } from './services/media/s3MediaStore';
 import type { ServerOptions, Services } from './services/services';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
@@ -32,7 +33,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const liveBus = new LiveBus(config.DATABASE_URL, logger);
   const jobQueue = createJobQueue(database, logger);
-  const mediaStore = createDirectoryMediaStore(config.MEDIA_DIRECTORY);
+  const mediaStore = config.S3_URL
+    ? createS3MediaStore(config)
+    : createDirectoryMediaStore(config.MEDIA_DIRECTORY);
   const services = { ...options, database, liveBus, jobQueue, mediaStore };
   await liveBus.connect();
   await startJobs(services);
