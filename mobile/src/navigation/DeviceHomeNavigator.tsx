@@ -55,11 +55,15 @@ export function DeviceHomeNavigator({ route }: StackScreenProps<'DeviceHome'>) {
               <Icon name={icon} color={focused ? 'accent' : 'secondary'} />
             ),
           }}
-          listeners={{
-            tabPress: () => {
-              if (feature && !hasFeature(tier, feature)) openPaywall(feature);
+          listeners={({ navigation }) => ({
+            tabPress: (event) => {
+              if (!feature || hasFeature(tier, feature)) return;
+              // The default action runs after this listener, and would close the Paywall.
+              event.preventDefault();
+              navigation.jumpTo(name, { deviceId });
+              openPaywall(feature);
             },
-          }}
+          })}
         />
       ))}
     </Tabs.Navigator>
