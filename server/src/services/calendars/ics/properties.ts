@@ -5,7 +5,7 @@ const DATE_TIME_PATTERN = /^(\d{4})(\d\d)(\d\d)(?:T([01]\d|2[0-4])([0-5]\d)([0-5
 // Exchange leaves colons in TZID unquoted, so a date's value starts after the last colon.
 const DATE_LINE_PATTERN = /^(DTSTART|DTEND|EXDATE|RDATE|RECURRENCE-ID)(;.{0,300})?:([^:]*)$/i;
 const LINE_PATTERN = /^([\w-]+)(;(?:"[^"]*"|[^:"]){0,1000})?:(.*)$/s;
-
+const COMPONENT_PATTERN = /^(V\w+|X-[\w-]+|PARTICIPANT)$/i;
 const STEPS_PER_VALUE = 5;
 
 export interface Property {
@@ -39,8 +39,8 @@ export class Properties {
       const [, rawName = '', parameters = '', rawValue = ''] =
         DATE_LINE_PATTERN.exec(line) ?? LINE_PATTERN.exec(line) ?? [];
       const [name, value] = [rawName.toUpperCase(), rawValue.trim()];
-      if (name === 'BEGIN') depth += 1;
-      else if (name === 'END') depth -= 1;
+      const isBoundary = (name === 'BEGIN' || name === 'END') && COMPONENT_PATTERN.test(value);
+      if (isBoundary) depth += name === 'BEGIN' ? 1 : -1;
       else if (depth === 0 && value) this.add(name, { value, parameters });
     }
   }
