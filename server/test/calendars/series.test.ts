@@ -150,6 +150,12 @@ test('only the highest SEQUENCE of an override counts', async () => {
   assert.deepEqual(starts, ['03-25T15:00']);
 });
 
+test('an earlier revision of the series that names no instance is dropped', async () => {
+  const revision = ['RECURRENCE-ID:20270322', 'DTSTART:20270322', 'RRULE:FREQ=WEEKLY'];
+  const { starts } = await expandEvents([...ALL_DAY_WEEKLY, 'SEQUENCE:1'], revision);
+  assert.deepEqual(starts, ['03-20', '03-27', '04-03']);
+});
+
 test('different events that reuse a UID are all shown, and a repeated one once', async () => {
   const { starts } = await expandEvents(
     ['DTSTART:20270301'],

@@ -99,6 +99,7 @@ export async function connectAccount(
   }
 
   const id = await writeRecords(services, { householdId, actorId: userId }, storeConnection);
-  await syncConnection(services, id);
+  // A sync that began with the old credentials can still expire the connection before this one.
+  await syncConnection(services, id, { hasNewCredentials: true });
   return id;
 }

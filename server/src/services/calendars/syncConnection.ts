@@ -109,7 +109,11 @@ async function recordOutcome(
  * Pulls a connection's shown calendars, and records a provider's failure on the connection instead
  * of throwing it. The caller checks the household's plan.
  */
-export function syncConnection(services: Services, connectionId: string): Promise<void> {
+export function syncConnection(
+  services: Services,
+  connectionId: string,
+  { hasNewCredentials = false } = {},
+): Promise<void> {
   const { database, clock } = services;
   return runWithLease(services, connectionId, async (account) => {
     const { householdId, throttledUntil } = account;
@@ -119,7 +123,8 @@ export function syncConnection(services: Services, connectionId: string): Promis
     ]);
     const isThrottled = throttledUntil !== null && throttledUntil.getTime() > clock.now();
     // Repeating a refused password can lock the account at its provider.
-    if (!household || !connection || connection.status === 'expired' || isThrottled) return;
+    const isRefused = connection?.status === 'expired' && !hasNewCredentials;
+    if (!household || !connection || isRefused || isThrottled) return;
 
     const failure = await pullAccount(services, account, household.timeZone).catch(
       catchCalendarError,

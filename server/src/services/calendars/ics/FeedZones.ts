@@ -51,7 +51,8 @@ function findLabelledZone(label: string): Zone | undefined {
 export class FeedZones {
   private readonly zonesByName = new Map<string, Zone | undefined>();
   private readonly definitionsByName: Map<string, string>;
-  private readonly budget = new StepBudget(MAX_STEP_COUNT);
+  private readonly lookupBudget = new StepBudget(MAX_STEP_COUNT);
+  private readonly definitionBudget = new StepBudget(MAX_STEP_COUNT);
 
   constructor(
     definitions: readonly string[],
@@ -78,7 +79,7 @@ export class FeedZones {
 
   /** A standard name outranks its definition, which exporters truncate and let go stale. */
   private resolveZone(name: string): Zone | undefined {
-    this.budget.spendSteps(STEPS_PER_LOOKUP + name.length);
+    this.lookupBudget.spendSteps(STEPS_PER_LOOKUP + name.length);
     return (
       findStandardZone(name) ??
       this.findDefinedZone(name) ??
@@ -90,9 +91,9 @@ export class FeedZones {
   private findDefinedZone(name: string): Zone | undefined {
     const definition = this.definitionsByName.get(name) ?? '';
     try {
-      return parseZoneDefinition(definition, this.window.endMs, this.budget);
+      return parseZoneDefinition(definition, this.window.endMs, this.definitionBudget);
     } catch (error) {
-      // A broken definition is parsed once, and fails only the events that use it.
+      // A broken definition is parsed once, and then fails each event that uses it.
       return () => {
         throw error;
       };

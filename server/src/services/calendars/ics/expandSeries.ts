@@ -55,6 +55,11 @@ function selectOverrides(
   return new Map(overrides.map((override) => [override.originalMs, override]));
 }
 
+/** Some clients leave an earlier revision of the series behind, with its rule and a RECURRENCE-ID. */
+function isEarlierRevision(override: Override, master: FeedEvent): boolean {
+  return override.sequence < master.sequence && override.properties.get('RRULE') !== undefined;
+}
+
 /** Moves `instance` as far as `override` moved its own, and gives it the override's details. */
 function applyRangeOverride(override: Override, instance: Instance): FeedEvent {
   const { start, originalStart, originalMs } = override;
@@ -113,7 +118,12 @@ export function expandSeries(
 
   const regularOccurrences = masters.flatMap((master, index) => {
     const instances = listInstances(master, getSearchRange(window, master, ranges), zones, budget);
-    budget.spendSteps((instances.size + 1) * ranges.length);
+    budget.spendSteps(instances.size * ranges.length + overrides.size);
+    for (const [originalMs, override] of overrides) {
+      if (!instances.has(originalMs) && isEarlierRevision(override, master)) {
+        overrides.delete(originalMs);
+      }
+    }
     for (const property of master.properties.listItems('EXDATE')) {
       const excludedMs = getInstantMs(parseInstanceStart(property, master.start, zones));
       instances.delete(excludedMs);

@@ -21,6 +21,7 @@ import { getProviderUrls } from './providerUrls';
 /** XML is parsed synchronously, so objects are fetched in small responses. */
 const OBJECTS_PER_REQUEST = 200;
 const MAX_RESPONSE_BYTES = 5_000_000;
+const WRONG_ROOT_CODES = ['calendar_unavailable', 'calendar_not_caldav'];
 
 type Transport = ReturnType<typeof createTransport>;
 
@@ -74,7 +75,7 @@ export async function discoverCalDavAccount(
       const homeUrl = await fetchHomeUrl({ ...transport, account: { ...root, principalUrl } });
       return { provider, homeUrl, username, password };
     } catch (error) {
-      if (error instanceof CalendarError && error.code !== 'calendar_unavailable') throw error;
+      if (error instanceof CalendarError && !WRONG_ROOT_CODES.includes(error.code)) throw error;
     }
   }
   throw new CalendarError('calendar_not_caldav', 'server names no calendar-home-set');
