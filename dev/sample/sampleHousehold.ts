@@ -17,6 +17,7 @@ import { seedChores } from './sampleChores';
 import { seedEvents } from './sampleEvents';
 import type { SampleFamily } from './sampleFamily';
 import { seedLists } from './sampleLists';
+import { seedVideo } from './sampleVideo';
 import { TEST_LOGINS } from './testLogins';
 
 function getSampleSecret(type: DeviceType): string {
@@ -75,4 +76,5 @@ export async function seedSampleHousehold(server: DevServer): Promise<void> {
   await seedLists(family);
   await seedChores(family);
   await seedAlbums(family);
+  await seedVideo(family);
 }
