@@ -26,7 +26,7 @@
     column-gap: 0;
   }
   .panel {
-    min-height: 100%;
+    padding-block: 0.35rem;
     margin-inline: 0.35rem;
     box-decoration-break: clone;
     break-before: column;
