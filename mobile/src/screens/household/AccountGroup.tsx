@@ -1,10 +1,12 @@
 import { useSyncClient, useSyncStatus } from '@alcove/shared/react/syncHooks';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { FormGroup } from '../../components/FormGroup';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOwner } from '../../hooks/useIsOwner';
 import { useSessionStore } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
+import { useUploadQueue } from '../../uploads/UploadProvider';
 import { deleteAccount, signOut } from './accountActions';
 import { ActionRow } from './ActionRow';
 import { useConfirmedAction } from './useConfirmedAction';
@@ -16,9 +18,13 @@ function SignOutRow() {
   const confirm = useConfirm();
   const email = useSessionStore((state) => state.session?.user.email);
   const changeCount = useSyncStatus((status) => status.pendingCount + status.failedEntries.length);
+  const uploadCount = useStore(useUploadQueue().store, ({ uploads }) => uploads.length);
 
   async function confirmSignOut() {
-    const warnings = [changeCount > 0 && t('changes', { count: changeCount })].filter(Boolean);
+    const warnings = [
+      changeCount > 0 && t('changes', { count: changeCount }),
+      uploadCount > 0 && t('uploads', { count: uploadCount }),
+    ].filter(Boolean);
     const message = [...warnings, t('consequence')].join(' ');
     const question = { title: t('title'), message, confirmLabel: t('label') };
     if (warnings.length === 0 || (await confirm(question))) signOut(api);
@@ -32,15 +38,16 @@ function SignOutRow() {
 function DeleteAccountRow() {
   const { t } = useTranslation('household');
   const client = useSyncClient();
+  const uploadQueue = useUploadQueue();
   const isOwner = useIsOwner();
   const isShared = useIsHouseholdShared();
 
-  async function deleteAccountAndQueue() {
+  async function deleteAccountAndQueues() {
     await deleteAccount(client.api);
-    await client.eraseLocalData({ keepQueue: false });
+    await Promise.all([client.eraseLocalData({ keepQueue: false }), uploadQueue.eraseLocalData()]);
   }
 
-  const deletion = useConfirmedAction(deleteAccountAndQueue, {
+  const deletion = useConfirmedAction(deleteAccountAndQueues, {
     title: t('deleteAccount.title'),
     message: t(isOwner ? 'deleteAccount.owner' : 'deleteAccount.member'),
   });

@@ -37,7 +37,7 @@ export function MemberGroup() {
         key={id}
         leading={<Avatar name={name} />}
         label={id === actorId ? t('self', { name }) : name}
-        value={t(`roles.${role}`)}
+        detail={t(`roles.${role}`)}
         onPress={isOwner || id === actorId ? () => openMember(member) : undefined}
       />
     );

@@ -31,6 +31,13 @@ interface SearchPickerProps<Value> {
   onClose: () => void;
 }
 
+function moveSelectedFirst<Value>(options: SearchOption<Value>[], selectedValue: Value) {
+  return [
+    ...options.filter(({ value }) => value === selectedValue),
+    ...options.filter(({ value }) => value !== selectedValue),
+  ];
+}
+
 /** A full-screen list with a search field, open while mounted. */
 export function SearchPicker<Value extends string | null>({
   title,
@@ -40,7 +47,7 @@ export function SearchPicker<Value extends string | null>({
   onClose,
 }: SearchPickerProps<Value>) {
   const { t } = useTranslation(['household', 'common']);
-  const [options] = useState(listOptions);
+  const [options] = useState(() => moveSelectedFirst(listOptions(), value));
   const [query, setQuery] = useState('');
   const matches = query ? matchSorter(options, query, MATCH_OPTIONS) : options;
 

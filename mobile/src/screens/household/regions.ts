@@ -1,5 +1,11 @@
 import { sortByText } from '@alcove/shared/text/names';
-import { getAllCountries, getAllTimezones, getCountry } from 'countries-and-timezones';
+import {
+  getAllCountries,
+  getAllTimezones,
+  getCountry,
+  getTimezone,
+  type Timezone,
+} from 'countries-and-timezones';
 import { i18n } from '../../locales/i18n';
 import type { SearchOption } from './SearchPicker';
 
@@ -11,27 +17,26 @@ export function getCountryName(country: string): string {
   return getCountry(country)?.name ?? country;
 }
 
-export function listTimeZoneOptions(): SearchOption<string>[] {
-  // "Deprecated" includes cities that share another's rules, such as Oslo and Amsterdam.
-  const zones = Object.values(getAllTimezones({ deprecated: true }));
-  const countries = Object.values(getAllCountries({ deprecated: true }));
-  const listedNames = new Set<string>(countries.flatMap(({ timezones }) => timezones));
-  listedNames.add('Etc/UTC');
+/** An alias is listed only when it is another country's city, as Oslo is to Berlin. */
+function isListedZone({ countries: [country], aliasOf }: Timezone): boolean {
+  return country !== undefined && (!aliasOf || getTimezone(aliasOf)?.countries[0] !== country);
+}
 
-  const options = zones
-    .filter(({ name }) => listedNames.has(name))
-    .map((zone) => ({
-      value: zone.name,
-      label: getTimeZoneCity(zone.name),
-      detail: [
-        ...zone.countries.slice(0, 1).map(getCountryName),
-        i18n.t('utcOffset', { ns: 'household', offset: zone.utcOffsetStr }),
-      ].join(' · '),
-      // Aliases supply names such as "Eastern" and "Calcutta".
-      keywords: [zone, ...zones.filter(({ aliasOf }) => aliasOf === zone.name)].map(
-        ({ name }) => name,
-      ),
-    }));
+export function listTimeZoneOptions(): SearchOption<string>[] {
+  const zones = Object.values(getAllTimezones({ deprecated: true }));
+  const options = zones.filter(isListedZone).map(({ name, countries, utcOffsetStr }) => ({
+    value: name,
+    label: getTimeZoneCity(name),
+    detail: i18n.t('timeZoneDetail', {
+      ns: 'household',
+      country: getCountryName(countries[0] ?? ''),
+      offset: utcOffsetStr,
+    }),
+    // Aliases supply names such as "Eastern" and "Calcutta".
+    keywords: zones
+      .filter(({ aliasOf }) => aliasOf === name)
+      .map((alias) => getTimeZoneCity(alias.name)),
+  }));
   return sortByText(options, ({ label }) => label);
 }
 
