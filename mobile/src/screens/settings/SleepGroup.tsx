@@ -1,8 +1,10 @@
+import { parseTimeOfDay } from '@alcove/shared/calendar/timeZones';
 import { useTranslation } from 'react-i18next';
 import { DateTimeButton } from '../../components/DateTimeButton';
 import { FormGroup } from '../../components/FormGroup';
 import { Row } from '../../components/Row';
 import { SwitchRow } from '../../components/SwitchRow';
+import { formatTime } from '../../locales/formatting';
 import type { SettingsGroupProps } from './settingsGroupProps';
 
 const DEFAULT_SCHEDULE = { sleepFrom: '22:00', sleepTo: '07:00' };
@@ -16,12 +18,12 @@ export function SleepGroup({ settings, isReadOnly, onChange }: SettingsGroupProp
 
   function renderTimeRow(field: keyof typeof DEFAULT_SCHEDULE, value: string) {
     const label = t(`sleep.${field}`);
+    if (isReadOnly) return <Row label={label} value={formatTime(parseTimeOfDay(value))} />;
     const button = (
       <DateTimeButton
         mode="time"
         label={label}
         value={value}
-        disabled={isReadOnly}
         isInvalid={isEmptyInterval}
         onChange={(time) => onChange({ [field]: time })}
       />
