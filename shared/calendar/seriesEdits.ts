@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { Change } from '../contract/changes';
 import { eventResource, type EventDetails } from '../contract/events';
 import { MAX_CHANGES_PER_OPERATION } from '../contract/limits';
@@ -48,7 +49,11 @@ function appendRepairs(series: Series, changes: Change[], timeZone: string): Cha
     ...series.skips.map((data) => ({ resource: 'skippedOccurrence' as const, id: data.id, data })),
   ]);
   preview.setPendingOperations([{ key: '', editedAtMs: 0, changes }]);
-  const repairs = buildSeriesRepairs(readSeries(preview, series.id, timeZone));
+  // A copy that is still loading looks inconsistent already, and repairing that would lose records.
+  const unrelatedRepairs = buildSeriesRepairs(series);
+  const repairs = buildSeriesRepairs(readSeries(preview, series.id, timeZone)).filter(
+    (repair) => !unrelatedRepairs.some((unrelatedRepair) => isDeepEqual(repair, unrelatedRepair)),
+  );
   const remainingCount = Math.max(0, MAX_CHANGES_PER_OPERATION - changes.length);
   return [...changes, ...repairs.slice(0, remainingCount)];
 }

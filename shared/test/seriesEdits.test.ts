@@ -86,6 +86,17 @@ describe('this and following', () => {
     ]);
   });
 
+  test('an edit deletes nothing while the first part of the series has not loaded', () => {
+    const calendar = createWeeklyCalendar();
+    calendar.updateEvent('2027-01-19', 'following', { title: 'Dive' });
+    calendar.applyChanges([{ resource: 'event', id: 'swim', action: 'delete' }]);
+    calendar.updateEvent('2027-01-26', 'following', { title: 'Gala' });
+    assert.deepEqual(calendar.describeRange(...JANUARY), [
+      '2027-01-19 16:00 Dive',
+      '2027-01-26 16:00 Gala',
+    ]);
+  });
+
   test('the editor shows the end of the whole series, not of the split', () => {
     const calendar = createWeeklyCalendar();
     calendar.updateEvent('2027-01-19', 'following', { title: 'Dive' });

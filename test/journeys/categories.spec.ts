@@ -1,6 +1,7 @@
 import type { Account } from '@alcove/dev/server/accounts';
 import type { Page } from '@playwright/test';
 import { expectNoSeriousViolations } from '../support/accessibility';
+import { pressAndAnswer } from '../support/dialogs';
 import { openDeviceTab, pressButton } from '../support/phone';
 import { getEventBlock } from '../support/week';
 import { createEvent, expect, test, WEDNESDAY } from '../support/weekFixtures';
@@ -25,8 +26,7 @@ test('acceptance 5: deleting a category leaves its events uncategorised', async 
   await expectNoSeriousViolations(phone);
 
   await pressButton(phone, 'School 2 events');
-  phone.once('dialog', (dialog) => dialog.accept());
-  await pressButton(phone, 'Delete category');
+  await pressAndAnswer(phone, 'Delete category');
   await expect(phone.getByText('No categories yet')).toBeVisible();
 
   await expect

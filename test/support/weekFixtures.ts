@@ -17,7 +17,6 @@ export const test = base.extend<{
       // The phone is a day ahead of the household, whose zone must still rule.
       const phone = await openPhone(account.session, { timezoneId: 'Asia/Tokyo' });
       await phone.clock.setSystemTime(now);
-      await phone.reload();
       await openDeviceTab(phone, 'Kitchen', 'Week');
       return phone;
     }),

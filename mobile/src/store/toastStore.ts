@@ -8,7 +8,7 @@ export const useToastStore = create<{ toast: BannerProps | null }>(() => ({ toas
 
 let dismissTimer: ReturnType<typeof setTimeout> | undefined;
 
-function dismissToast(): void {
+export function dismissToast(): void {
   clearTimeout(dismissTimer);
   useToastStore.setState({ toast: null });
 }

@@ -13,6 +13,7 @@ import { TextField } from '../../components/TextField';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useEditorScreen } from '../../hooks/useEditorScreen';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
+import { dismissToast, showToast } from '../../store/toastStore';
 import { sizes } from '../../theme';
 import { CategorySection } from './CategorySection';
 import { createEventFormSchema } from './eventFormSchema';
@@ -48,7 +49,8 @@ export function EventForm({ initialDetails, occurrence, draftId }: EventFormProp
   const closeEditor = useEditorScreen({
     title: t(occurrence ? 'edit' : 'new'),
     isDirty: formState.isDirty,
-    onSave: handleSubmit(saveEvent),
+    // The invalid field can be scrolled out of view.
+    onSave: handleSubmit(saveEvent, () => showToast({ tone: 'danger', message: t('invalid') })),
   });
 
   function createEvent(fields: EventDetails) {
@@ -70,6 +72,7 @@ export function EventForm({ initialDetails, occurrence, draftId }: EventFormProp
   }
 
   async function saveEvent(details: EventDetails) {
+    dismissToast();
     if (await (occurrence ? updateEvent(occurrence, details) : createEvent(details))) closeEditor();
   }
 

@@ -28,6 +28,9 @@ export function LocationSection({ control }: EventFieldProps) {
   const hasForecast = useHasFeature('weather') && location !== null;
   const place = location?.place ?? (search.data && (search.data.match ?? homePlace));
   const suggestions = mode === 'typing' ? (search.data?.suggestions ?? []) : [];
+  const offersOtherTown = suggestions.some(
+    (suggestion) => suggestion.place.name !== search.data?.match?.name,
+  );
 
   function changeText(newText: string) {
     setText(newText);
@@ -51,6 +54,7 @@ export function LocationSection({ control }: EventFieldProps) {
         <TownSearch
           suggestsHomeTown={!place}
           onSelect={(town) => selectLocation({ text, place: town })}
+          onCancel={() => setMode('idle')}
         />
       );
     }
@@ -79,9 +83,7 @@ export function LocationSection({ control }: EventFieldProps) {
         autoCorrect={false}
         returnKeyType="done"
       />
-      {suggestions.length > 0 && (
-        <PlaceSuggestions suggestions={suggestions} onSelect={selectLocation} />
-      )}
+      {offersOtherTown && <PlaceSuggestions suggestions={suggestions} onSelect={selectLocation} />}
       {hasForecast && renderTown()}
     </FormGroup>
   );

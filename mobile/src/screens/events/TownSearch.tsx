@@ -4,6 +4,7 @@ import { buildUpdateChanges } from '@alcove/shared/sync/updates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
+import { Button } from '../../components/Button';
 import { LabelledInput } from '../../components/LabelledInput';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
@@ -14,10 +15,11 @@ interface TownSearchProps {
   /** Whether the selected town is, by default, also saved as the household's home town. */
   suggestsHomeTown: boolean;
   onSelect: (place: Place) => void;
+  onCancel: () => void;
 }
 
-export function TownSearch({ suggestsHomeTown, onSelect }: TownSearchProps) {
-  const { t } = useTranslation('weather');
+export function TownSearch({ suggestsHomeTown, onSelect, onCancel }: TownSearchProps) {
+  const { t } = useTranslation(['weather', 'common']);
   const household = useHousehold();
   const submitChanges = useSubmitChanges();
   const [text, setText] = useState('');
@@ -55,6 +57,7 @@ export function TownSearch({ suggestsHomeTown, onSelect }: TownSearchProps) {
         suggestions={data?.suggestions ?? []}
         onSelect={({ place }) => selectTown(place)}
       />
+      <Button variant="link" label={t('common:cancel')} onPress={onCancel} />
     </>
   );
 }

@@ -7,11 +7,24 @@ import {
 } from '@alcove/shared/calendar/seriesEdits';
 import type { EventDetails } from '@alcove/shared/contract/events';
 import { useHousehold, useSyncClient } from '@alcove/shared/react/syncHooks';
+import type { SyncClient } from '@alcove/shared/sync/SyncClient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
 import { ScopeSheet, type ScopeSheetProps } from './ScopeSheet';
+
+/** Start-up loads only the current weeks, while a series edit needs all records of the series. */
+function waitUntilCacheLoaded(status: SyncClient['status']): Promise<void> {
+  return new Promise((resolve) => {
+    if (status.getState().isCacheLoaded) return resolve();
+    const unsubscribe = status.subscribe(({ isCacheLoaded }) => {
+      if (!isCacheLoaded) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
 
 /**
  * Saves or deletes an occurrence, with Undo. Each action resolves to whether it was saved.
@@ -19,7 +32,7 @@ import { ScopeSheet, type ScopeSheetProps } from './ScopeSheet';
  */
 export function useOccurrenceActions() {
   const { t } = useTranslation(['events', 'common']);
-  const { copy } = useSyncClient();
+  const { copy, status } = useSyncClient();
   const { timeZone } = useHousehold();
   const submitChanges = useSubmitChanges();
   const [prompt, setPrompt] = useState<ScopeSheetProps>();
@@ -31,6 +44,7 @@ export function useOccurrenceActions() {
       setPrompt({ action, scopes, onSelect }),
     );
     setPrompt(undefined);
+    await waitUntilCacheLoaded(status);
     return scope;
   }
 

@@ -5,7 +5,7 @@ import { splitPlaceWords } from './placeWords';
 const MIN_QUERY_LENGTH = 2;
 /** A town, its region and its country. */
 const MAX_QUERY_PARTS = 3;
-const RANK_WEIGHTS = { nearby: 100, domestic: 10, wholeName: 100 };
+const RANK_WEIGHTS = { nearby: 100, domestic: 10, wholeName: 10 };
 
 interface RankedTown {
   town: Town;

@@ -28,7 +28,7 @@ export async function fetchHourlyForecasts(
     timeformat: 'unixtime',
     past_days: '1',
     forecast_days: '9',
-  });
+  }).toString();
   const response = await fetch(`${baseUrl}/v1/forecast?${query}`, { signal });
   if (!response.ok) throw new Error(`forecast server responded with status ${response.status}`);
 
