@@ -43,14 +43,16 @@ function coversWholeSeries({ series, originalDate }: SeriesEdit, scope: EditScop
 
 /** Repairs beyond the size limit of an operation are left to the server. */
 function appendRepairs(series: Series, changes: Change[], timeZone: string): Change[] {
+  // A copy that is still loading looks inconsistent, and repairing that would lose records.
+  if (!series.events.some(({ id }) => id === series.id)) return changes;
+  const unrelatedRepairs = buildSeriesRepairs(series);
+
   const preview = new HouseholdCopy('');
   preview.applySnapshots([
     ...series.events.map((data) => ({ resource: 'event' as const, id: data.id, data })),
     ...series.skips.map((data) => ({ resource: 'skippedOccurrence' as const, id: data.id, data })),
   ]);
   preview.setPendingOperations([{ key: '', editedAtMs: 0, changes }]);
-  // A copy that is still loading looks inconsistent already, and repairing that would lose records.
-  const unrelatedRepairs = buildSeriesRepairs(series);
   const repairs = buildSeriesRepairs(readSeries(preview, series.id, timeZone)).filter(
     (repair) => !unrelatedRepairs.some((unrelatedRepair) => isDeepEqual(repair, unrelatedRepair)),
   );
