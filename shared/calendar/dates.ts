@@ -1,3 +1,5 @@
+import { memoize } from './memoize';
+
 /** A calendar date as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;
 
@@ -16,14 +18,14 @@ export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 const FIRST_EPOCH_MONDAY = '1970-01-05';
 
-/** Returns the number of days from 1970-01-01 to `date`. */
-export function toEpochDay(date: LocalDate): number {
-  return Date.parse(date) / DAY_MS;
-}
+// Both conversions are memoized, because expanding repeats converts the same few dates many times.
 
-export function fromEpochDay(epochDay: number): LocalDate {
-  return new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
-}
+/** Returns the number of days from 1970-01-01 to `date`. */
+export const toEpochDay = memoize((date: LocalDate) => Date.parse(date) / DAY_MS);
+
+export const fromEpochDay = memoize((epochDay: number): LocalDate =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return fromEpochDay(toEpochDay(date) + dayCount);
@@ -35,7 +37,7 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
 
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getWeekday(date: LocalDate): number {
-  return new Date(date).getUTCDay() || DAYS_PER_WEEK;
+  return new Date(toEpochDay(date) * DAY_MS).getUTCDay() || DAYS_PER_WEEK;
 }
 
 /** Returns Monday through Sunday of the week that contains `date`. */

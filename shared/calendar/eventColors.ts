@@ -25,8 +25,8 @@ function lightenToContrast(color: Colord, background: string, minContrast: numbe
   return lightened.toHex();
 }
 
-/** Derives readable block colours from any category colour. Without one, they are neutral. */
-export function getEventColors(categoryColor: string = BRAND_COLORS.secondary): EventColors {
+/** Derives readable block colours from any category colour. */
+export const getEventColors = memoize((categoryColor: string): EventColors => {
   const color = colord(categoryColor);
   const fill = colord(BRAND_COLORS.card).mix(color, WASH_RATIO).toHex();
   return {
@@ -34,4 +34,4 @@ export function getEventColors(categoryColor: string = BRAND_COLORS.secondary): 
     edge: lightenToContrast(color, BRAND_COLORS.page, MIN_EDGE_CONTRAST),
     text: lightenToContrast(color, fill, MIN_TEXT_CONTRAST),
   };
-}
+});

@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useMemo, useSyncExternalStore } from 'react';
+import { BRAND_COLORS } from '../brand';
 import type { DateRange, LocalDate } from '../calendar/dates';
 import { getEventColors, type EventColors } from '../calendar/eventColors';
 import { listOccurrences, type CalendarEvent, type Occurrence } from '../calendar/occurrences';
@@ -8,6 +9,12 @@ import type { HouseholdCopy } from '../sync/HouseholdCopy';
 import { sortByText } from '../text/names';
 import { useClockSelector, useCurrentMinuteMs } from './clockHooks';
 import { useHousehold, useRecord, useRecords, useSyncClient } from './syncHooks';
+
+const MAX_SHARED_READERS = 100;
+
+type OccurrenceReader = () => Occurrence[];
+
+const readersByCopy = new WeakMap<HouseholdCopy, Map<string, OccurrenceReader>>();
 
 /** Returns the current date in the household's time zone. */
 export function useToday(): LocalDate {
@@ -35,19 +42,29 @@ function createOccurrenceReader(copy: HouseholdCopy, range: DateRange, timeZone:
   };
 }
 
+/** Components that show the same range share one reader, so the range is expanded once. */
+function getOccurrenceReader(copy: HouseholdCopy, range: DateRange, timeZone: string) {
+  const readers = readersByCopy.get(copy) ?? new Map<string, OccurrenceReader>();
+  const key = `${range.firstDate} ${range.lastDate} ${timeZone}`;
+  const reader = readers.get(key) ?? createOccurrenceReader(copy, range, timeZone);
+  if (readers.size >= MAX_SHARED_READERS) readers.clear();
+  readersByCopy.set(copy, readers.set(key, reader));
+  return reader;
+}
+
 export function useOccurrences({ firstDate, lastDate }: DateRange): Occurrence[] {
   const { copy } = useSyncClient();
   const { timeZone } = useHousehold();
   const readOccurrences = useMemo(
-    () => createOccurrenceReader(copy, { firstDate, lastDate }, timeZone),
+    () => getOccurrenceReader(copy, { firstDate, lastDate }, timeZone),
     [copy, firstDate, lastDate, timeZone],
   );
   return useSyncExternalStore(copy.subscribe, readOccurrences);
 }
 
+/** An event without a category is neutral. */
 export function useEventColors({ categoryId }: CalendarEvent): EventColors {
-  const color = useRecord('category', categoryId)?.color;
-  return useMemo(() => getEventColors(color), [color]);
+  return getEventColors(useRecord('category', categoryId)?.color ?? BRAND_COLORS.secondary);
 }
 
 /** Returns the members that `event` is for, by name. */

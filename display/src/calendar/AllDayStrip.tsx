@@ -16,17 +16,16 @@ function AllDayBar({ bar }: { bar: Bar }) {
   const { occurrence, firstColumn, lastColumn, row } = bar;
   const isPast = bar.lastDate < useToday();
   const style = { gridRow: row + 1, gridColumn: `${firstColumn + 1} / ${lastColumn + 2}` };
-  const title = <span className={styles.barTitle}>{bar.title}</span>;
   if (!occurrence) {
     return (
       <p className={styles.holiday} style={style}>
-        {title}
+        {bar.title}
       </p>
     );
   }
   return (
     <EventSurface event={occurrence.event} isPast={isPast} className={styles.bar} style={style}>
-      {title}
+      <span className={styles.barTitle}>{bar.title}</span>
       <EventBadges occurrence={occurrence} />
     </EventSurface>
   );

@@ -39,6 +39,7 @@ function EventBlock({ block, hours }: { block: Block; hours: MinuteSpan }) {
             : t('until', { time: formatInstant(time.end, timeZone) })}
         </time>
         <EventBadges occurrence={block.occurrence} />
+        <p className={eventStyles.blockPlace}>{event.location?.text}</p>
       </div>
     </EventSurface>
   );

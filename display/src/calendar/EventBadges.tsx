@@ -57,11 +57,13 @@ export function EventBadges({ occurrence }: { occurrence: Occurrence }) {
   return (
     <>
       {forecast && <ForecastBadge {...forecast} />}
-      {members.map(({ id, displayName }) => (
-        <span key={id} role="img" aria-label={displayName} className={styles.initials}>
-          {getInitials(displayName)}
-        </span>
-      ))}
+      <span className={styles.members}>
+        {members.map(({ id, displayName }) => (
+          <span key={id} role="img" aria-label={displayName} className={styles.initials}>
+            {getInitials(displayName)}
+          </span>
+        ))}
+      </span>
     </>
   );
 }

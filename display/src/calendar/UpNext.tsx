@@ -55,7 +55,7 @@ export function UpNext() {
   const shown = remaining.slice(0, Math.max(startedCount + 1, CARD_COUNT)).slice(-CARD_COUNT);
 
   return (
-    <section aria-label={t('upNext')} className={styles.upNext}>
+    <section aria-label={t('upNext')} className={styles.summary}>
       {shown.map((occurrence) => (
         <UpNextCard key={occurrence.id} occurrence={occurrence} />
       ))}

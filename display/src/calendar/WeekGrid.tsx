@@ -1,8 +1,8 @@
 import { findBusyHours, layOutBlocks, listHourStarts } from '@alcove/shared/calendar/blockLayout';
 import {
-  getWeekRange,
   listDates,
   MINUTES_PER_HOUR,
+  type DateRange,
   type LocalDate,
 } from '@alcove/shared/calendar/dates';
 import type { LocalDateTime } from '@alcove/shared/calendar/timeZones';
@@ -25,10 +25,9 @@ function getColumnWeight(date: LocalDate, today: LocalDate): number {
   return date < today ? 0.8 : 1;
 }
 
-export function WeekGrid({ now }: { now: LocalDateTime }) {
+export function WeekGrid({ week, now }: { week: DateRange; now: LocalDateTime }) {
   const { t } = useTranslation('calendar');
   const { timeZone } = useHousehold();
-  const week = getWeekRange(now.date);
   const dates = listDates(week);
   const occurrences = useOccurrences(week);
   const hours = findBusyHours(occurrences, timeZone, MINIMUM_HOURS);

@@ -10,7 +10,6 @@
   grid-column: 1 / -1;
   align-items: center;
   gap: 0.8rem 1.3rem;
-  min-height: 4.6rem;
   margin-bottom: 0.9rem;
 }
 .clock {
@@ -31,15 +30,39 @@
   color: var(--accent);
 }
 
-.upNext {
+.paging {
+  display: flex;
+  gap: 0.4rem;
+  color: var(--secondary);
+}
+.header button {
+  display: grid;
+  place-items: center;
+  min-width: max(2.7rem, 44px);
+  height: max(2.7rem, 44px);
+  border-radius: 2rem;
+  font-size: 1.45rem;
+  background: var(--card);
+}
+.summary button {
+  padding: 0 1.4rem;
+  font-weight: 600;
+  color: var(--accent);
+}
+
+.summary {
   display: flex;
   flex: 1 1 30rem;
+  align-items: center;
   justify-content: flex-end;
   gap: 0.7rem;
   min-width: 0;
+  height: 4.7rem;
+  font-size: 1.45rem;
 }
 .card {
   flex: 0 1 21rem;
+  min-width: 0;
   padding: 0.55rem 0.9rem;
   white-space: nowrap;
   --radius: 0.7rem;
@@ -68,7 +91,6 @@
   letter-spacing: 0;
 }
 .nothingLeft {
-  font-size: 1.45rem;
   color: var(--secondary);
 }
 
@@ -82,7 +104,10 @@
   .screen {
     grid-template: auto minmax(0, 1fr) auto / minmax(0, 1fr);
   }
-  .upNext {
+  .paging {
+    margin-left: auto;
+  }
+  .summary {
     justify-content: flex-start;
   }
   .card {

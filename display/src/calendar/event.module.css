@@ -7,8 +7,8 @@
 }
 .surface[data-past='true'] {
   border-color: color-mix(in srgb, var(--event-edge) 55%, var(--page));
-  color: var(--secondary);
-  background: var(--card);
+  color: color-mix(in srgb, var(--event-text) 76%, var(--page));
+  background: color-mix(in srgb, var(--event-fill) 50%, var(--page));
 }
 
 .block {
@@ -18,8 +18,8 @@
 }
 /* Whole lines only: what does not fit wraps out of view instead of being cut in half. */
 .blockContent {
-  max-height: max(1lh, round(down, 100cqh, 1lh));
-  margin: clamp(0rem, (100cqh - 2lh) / 4, 0.2rem) 0 0 0.35rem;
+  max-height: calc(max(1lh, round(down, 100cqh, 1lh)) + 0.05rem);
+  margin: clamp(0rem, (100cqh - 2lh) / 4, 0.2rem) 0.1rem 0 0.35rem;
   overflow: hidden;
   font-size: 0.92rem;
   line-height: 1.2rem;
@@ -35,6 +35,12 @@
   letter-spacing: -0.02em;
   text-overflow: ellipsis;
 }
+.blockPlace {
+  display: none;
+  overflow-x: clip;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
 @container (width < 5.6rem) {
   .blockContent {
     margin-left: 0.2rem;
@@ -43,6 +49,25 @@
   .blockTitle {
     font-size: 0.92rem;
     text-overflow: clip;
+  }
+}
+@container (height < 2.45rem) {
+  .blockContent {
+    height: 1lh;
+    margin-top: calc((100cqh - 1lh) / 2);
+    line-height: 1.4rem;
+  }
+  .blockTitle {
+    display: inline-block;
+    max-width: calc(100% - 0.2rem);
+    margin-right: 0.4rem;
+    vertical-align: top;
+    white-space: nowrap;
+  }
+}
+@container (width > 6.5rem) and (height > 3.7rem) {
+  .blockContent .blockPlace {
+    display: block;
   }
 }
 @container (width < 3.4rem) {
@@ -60,8 +85,14 @@
   line-height: 1.65rem;
 }
 .holiday {
+  align-content: center;
   height: auto;
+  padding: 0.25rem 0.45rem;
+  overflow: hidden;
   border-radius: 0.4rem;
+  font-size: 0.92rem;
+  font-weight: 550;
+  line-height: 1.15rem;
   box-shadow: inset 0 0 0 1px var(--secondary);
 }
 .barTitle {
@@ -80,6 +111,10 @@
   color: var(--secondary);
 }
 
+.members {
+  display: inline-block;
+  vertical-align: top;
+}
 .forecast,
 .initials {
   display: inline-flex;
@@ -106,5 +141,6 @@
   background: var(--event-text);
 }
 [data-past='true'] .initials {
-  background: var(--secondary);
+  color: var(--page);
+  background: color-mix(in srgb, var(--event-text) 70%, var(--page));
 }

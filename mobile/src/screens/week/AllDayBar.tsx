@@ -14,6 +14,7 @@ import { useOccurrenceAppearance } from './useOccurrenceAppearance';
 import { useWeekContext } from './weekContext';
 
 const MIN_DETAILED_WIDTH = 90;
+const INITIALS_WIDTH_SHARE = 0.25;
 
 function EventBar({ bar, occurrence }: { bar: Bar; occurrence: Occurrence }) {
   const { eventColors, members, forecast, buttonProps, surfaceStyle } =
@@ -32,7 +33,11 @@ function EventBar({ bar, occurrence }: { bar: Bar; occurrence: Occurrence }) {
       </View>
       {forecast && <ForecastBadge forecast={forecast} hasTemperature={isWide} />}
       {isWide && members.length > 0 && (
-        <MemberInitials members={members} eventColors={eventColors} />
+        <MemberInitials
+          members={members}
+          eventColors={eventColors}
+          maxWidth={frame.width * INITIALS_WIDTH_SHARE}
+        />
       )}
     </GridTouchable>
   );
@@ -68,7 +73,7 @@ export function AllDayBar({ bar }: { bar: Bar }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, paddingLeft: spacing.xxs },
-  wide: { gap: spacing.xs, paddingLeft: spacing.xs, paddingRight: spacing.xs },
+  wide: { paddingRight: spacing.xxs },
   title: { flex: 1, overflow: 'hidden' },
   holiday: {
     position: 'absolute',

@@ -51,7 +51,9 @@ export function EventBlock({ block, isDragged }: { block: Block; isDragged: bool
         {content.hasForecast && forecast && (
           <ForecastBadge forecast={forecast} hasTemperature={content.hasTemperature} />
         )}
-        {content.hasMembers && <MemberInitials members={members} eventColors={eventColors} />}
+        {content.hasMembers && (
+          <MemberInitials members={members} eventColors={eventColors} maxWidth={content.width} />
+        )}
       </View>
       {content.hasLocation && renderDetail(location?.text)}
     </GridTouchable>

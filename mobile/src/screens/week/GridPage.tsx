@@ -26,6 +26,7 @@ export const GridPage = memo(function GridPage({ weekIndex, draggedOccurrenceId 
           style={[styles.column, columns.getFrame(column), date === today && styles.today]}
         />
       ))}
+      {dates.includes(today) && <NowLine />}
       {blocks.map((block) => (
         <EventBlock
           key={`${block.occurrence.id} ${block.date}`}
@@ -33,7 +34,6 @@ export const GridPage = memo(function GridPage({ weekIndex, draggedOccurrenceId 
           isDragged={block.occurrence.id === draggedOccurrenceId}
         />
       ))}
-      {dates.includes(today) && <NowLine />}
     </>
   );
 });

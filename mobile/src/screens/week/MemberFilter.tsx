@@ -5,14 +5,22 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
+import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { useWeekContext } from './weekContext';
+
+/** As wide as an `Avatar`, so that the labels align. */
+function LeadingIcon({ name }: { name: IconName }) {
+  return (
+    <View style={styles.leadingIcon}>
+      <Icon name={name} color="accent" />
+    </View>
+  );
+}
 
 /** A toolbar button that opens the choice of whose events to show, and the way to Calendar sync. */
 export function MemberFilter({ onChange }: { onChange: (memberId: string | undefined) => void }) {
@@ -66,7 +74,7 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
       </Touchable>
       {isOpen && (
         <Sheet title={t('title')} onClose={() => setIsOpen(false)}>
-          {renderOption(undefined, t('everyone'), <IconTile name="people-outline" />)}
+          {renderOption(undefined, t('everyone'), <LeadingIcon name="people-outline" />)}
           {members.map(({ id, displayName }) =>
             renderOption(id, displayName, <Avatar name={displayName} />),
           )}
@@ -74,7 +82,7 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
           <Row
             label={t('calendarSync')}
             detail={t('calendarSyncDetail')}
-            leading={<IconTile name="sync-outline" />}
+            leading={<LeadingIcon name="sync-outline" />}
             onPress={openCalendarSync}
           />
         </Sheet>
@@ -97,5 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.accent,
   },
+  leadingIcon: { width: spacing.xl, alignItems: 'center' },
   separator: { height: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
 });

@@ -5,40 +5,31 @@ import { colors, opacities, radii } from '../../theme';
 import { toGridY } from './gridGeometry';
 import { useWeekContext } from './weekContext';
 
-const DOT_SIZE = 8;
+const DOT_SIZE = 9;
 
+/** The lines run behind the blocks, so that they strike out no title. The dot stays in front. */
 export function NowLine() {
   const { date, minutes } = useLocalNow();
   const { left, width } = useWeekContext().columns.getFrame(getWeekday(date) - 1);
+  const top = toGridY(minutes);
   return (
-    <View testID="now-line" style={[styles.row, { top: toGridY(minutes) - DOT_SIZE / 2 }]}>
-      <View style={styles.weekLine} />
-      <View style={[styles.todayLine, { left, width }]} />
-      <View style={[styles.dot, { left: Math.max(left - DOT_SIZE / 2, 0) }]} />
-    </View>
+    <>
+      <View style={[styles.mark, styles.weekLine, { top }]} />
+      <View testID="now-line" style={[styles.mark, styles.todayLine, { top, left, width }]} />
+      <View style={[styles.mark, styles.dot, { top, left: Math.max(left - DOT_SIZE / 2, 0) }]} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: DOT_SIZE,
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-  weekLine: {
-    height: StyleSheet.hairlineWidth,
-    opacity: opacities.disabled,
-    backgroundColor: colors.accent,
-  },
-  todayLine: { position: 'absolute', height: 2, backgroundColor: colors.accent },
+  mark: { position: 'absolute', backgroundColor: colors.accent, pointerEvents: 'none' },
+  weekLine: { width: '100%', height: StyleSheet.hairlineWidth, opacity: opacities.disabled },
+  todayLine: { height: 2, marginTop: -1 },
   dot: {
-    position: 'absolute',
+    zIndex: 1,
     width: DOT_SIZE,
     height: DOT_SIZE,
+    marginTop: -DOT_SIZE / 2,
     borderRadius: radii.round,
-    backgroundColor: colors.accent,
   },
 });

@@ -24,7 +24,8 @@ export function planBlockContent(
   const titleVariant = isWide ? 'blockTitle' : 'blockTitleCompact';
   const { fontSize } = typography[titleVariant];
   const paddingLeft = isWide ? spacing.xs : spacing.xxs;
-  const lineLength = (width - EDGE_WIDTH - paddingLeft) / (fontSize * CHARACTER_WIDTH_EM);
+  const contentWidth = width - EDGE_WIDTH - paddingLeft;
+  const lineLength = contentWidth / (fontSize * CHARACTER_WIDTH_EM);
   const lines = wrapWords(subject.title, lineLength);
   const rowCount = width < MIN_WIDTHS.text ? 0 : Math.floor(height / (fontSize * LINE_HEIGHT_EM));
 
@@ -42,6 +43,7 @@ export function planBlockContent(
   return {
     title: titleLines.join('\n'),
     titleVariant,
+    width: contentWidth,
     padding: { paddingLeft, paddingTop: freeRowCount > 0 ? paddingLeft : 1 },
     hasTime,
     hasForecast,

@@ -1,14 +1,18 @@
+import { MINUTES_PER_HOUR } from '@alcove/shared/calendar/dates';
 import { useMemo, useRef, useState } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
-import { HOUR_HEIGHT, toGridY } from './gridGeometry';
+import { HOUR_HEIGHT } from './gridGeometry';
 
-/** How much of the grid stays visible above a time that is scrolled to. */
-const LEAD_HEIGHT = 2 * HOUR_HEIGHT;
 const EDGE_ZONE_HEIGHT = 56;
 /** Points scrolled in one step, for each point that the finger is inside an edge zone. */
 const EDGE_SCROLL_RATE = 0.15;
 
 export type GridScroll = ReturnType<typeof useGridScroll>;
+
+/** Starts the viewport at the hour before the one that contains `minutes`. */
+function getScrollOffset(minutes: number): number {
+  return Math.max(Math.floor(minutes / MINUTES_PER_HOUR) - 1, 0) * HOUR_HEIGHT;
+}
 
 /** The one vertical scroll position, which every week shares. */
 export function useGridScroll(initialMinutes: number) {
@@ -20,7 +24,7 @@ export function useGridScroll(initialMinutes: number) {
     () => ({
       toContentY: (viewportY: number) => viewportY + viewportRef.current.offset,
       scrollToMinutes: (minutes: number, animated = true) =>
-        scrollRef.current?.scrollTo({ y: Math.max(toGridY(minutes) - LEAD_HEIGHT, 0), animated }),
+        scrollRef.current?.scrollTo({ y: getScrollOffset(minutes), animated }),
       /** Scrolls one step if `viewportY` is near the top or bottom. */
       scrollAtEdge: (viewportY: number) => {
         const { offset, height } = viewportRef.current;
