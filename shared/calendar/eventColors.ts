@@ -2,6 +2,7 @@ import { colord, extend, type Colord } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
 import { BRAND_COLORS } from '../brand';
+import { memoize } from './memoize';
 
 extend([a11yPlugin, mixPlugin]);
 

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { BRAND_COLORS } from '../brand';
 import type { DateRange, LocalDate } from '../calendar/dates';
 import { getEventColors, type EventColors } from '../calendar/eventColors';
@@ -53,8 +53,10 @@ function getOccurrenceReader(copy: HouseholdCopy, range: DateRange, timeZone: st
 }
 
 export function useOccurrences({ firstDate, lastDate }: DateRange): Occurrence[] {
-  const { copy } = useSyncClient();
+  const client = useSyncClient();
+  const { copy } = client;
   const { timeZone } = useHousehold();
+  useEffect(() => void client.loadRange({ firstDate, lastDate }), [client, firstDate, lastDate]);
   const readOccurrences = useMemo(
     () => getOccurrenceReader(copy, { firstDate, lastDate }, timeZone),
     [copy, firstDate, lastDate, timeZone],

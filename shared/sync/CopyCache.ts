@@ -9,6 +9,7 @@ const FORMAT_VERSION = 1;
 /** The key and the partition of the row that holds the `CacheHeader`. */
 const HEADER_KEY = 'header';
 const PAGE_SIZE = 500;
+const IDLE_TIMEOUT_MS = 500;
 
 interface CacheHeader extends Pick<ChangePage, 'cursor' | 'entitlement'> {
   formatVersion: number;
@@ -17,6 +18,12 @@ interface CacheHeader extends Pick<ChangePage, 'cursor' | 'entitlement'> {
 
 function parseRow({ json }: CopyRow): RecordSnapshot {
   return JSON.parse(json) as RecordSnapshot;
+}
+
+/** Lets rendering and input go first. Safari and Node have no idle callback and do not wait. */
+async function waitUntilIdle(): Promise<void> {
+  if (typeof requestIdleCallback === 'undefined') return;
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
 }
 
 /** Persists the confirmed records and their cursor. Unsent edits are never stored here. */
@@ -41,10 +48,17 @@ export class CopyCache {
     return { ...header, records: rows.filter((row) => row !== headerRow).map(parseRow) };
   }
 
+  /** Reads the events of `range` that `readInitialRecords` left out. */
+  async readRange(range: DateRange): Promise<RecordSnapshot[]> {
+    const partitions = listPartitions(range).filter((partition) => !this.loadedPartitions.has(partition));
+    return (await this.storage.readPartitions(partitions)).map(parseRow);
+  }
+
   /** Reads the records that `readInitialRecords` left out, a page at a time. */
   async readRemainingRecords(onPage: (records: RecordSnapshot[]) => void): Promise<void> {
     let afterKey: string | undefined = '';
     while (afterKey !== undefined) {
+      await waitUntilIdle();
       const rows: CopyRow[] = await this.storage.readPage(afterKey, PAGE_SIZE);
       onPage(rows.filter(({ partition }) => !this.loadedPartitions.has(partition)).map(parseRow));
       afterKey = rows[PAGE_SIZE - 1]?.key;
