@@ -50,7 +50,9 @@ export class CopyCache {
 
   /** Reads the events of `range` that `readInitialRecords` left out. */
   async readRange(range: DateRange): Promise<RecordSnapshot[]> {
-    const partitions = listPartitions(range).filter((partition) => !this.loadedPartitions.has(partition));
+    const partitions = listPartitions(range).filter(
+      (partition) => !this.loadedPartitions.has(partition),
+    );
     return (await this.storage.readPartitions(partitions)).map(parseRow);
   }
 

@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
-import { addDays, DAYS_PER_WEEK } from '../calendar/dates';
+import { addDays, DAYS_PER_WEEK, type DateRange } from '../calendar/dates';
 import { parseChangeFields, type Change } from '../contract/changes';
 import type { LiveMessage } from '../contract/live';
 import { getChangesEndpoint, type ChangePage, type Cursor, type Operation } from '../contract/sync';
@@ -95,6 +95,15 @@ export class SyncClient {
       // An unreadable cache is pulled again; an unreadable queue must not be ignored.
       this.loadInitialRecords().catch(this.options.onUnexpectedError),
     ]);
+  }
+
+  /** Reads the cached events of `range` ahead of the rest, while those are still loading. */
+  async loadRange(range: DateRange): Promise<void> {
+    const isLoading = () => this.cursor !== undefined && !this.status.getState().isCacheLoaded;
+    if (!isLoading()) return;
+    const records = await this.cache.readRange(range).catch(this.options.onUnexpectedError);
+    // Pulls begin once the cache has loaded, and cached records must not overwrite theirs.
+    if (records && isLoading()) this.copy.applySnapshots(records);
   }
 
   /** Opens the socket and synchronizes. Call it after `load` and on returning to the foreground. */
