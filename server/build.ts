@@ -11,7 +11,7 @@ await build({
   bundle: true,
   external: Object.keys(manifest.dependencies).filter((name) => name !== '@alcove/shared'),
   platform: 'node',
-  target: 'node20',
+  target: 'node20.19',
   format: 'esm',
   sourcemap: true,
 });
