@@ -15,6 +15,8 @@ const scheduleSchema = z
     endDate: dateSchema,
     /** The dates bound a period such as "next month"; they are not the dates of an event. */
     isPeriod: z.boolean(),
+    /** The date was given as a weekday alone, and is stored as its next occurrence. */
+    isWeekdayOnly: z.boolean(),
     startTime: timeOfDaySchema,
     endTime: timeOfDaySchema,
     /** The time was given without am or pm, and is stored as its am reading. */

@@ -18,7 +18,8 @@ function isSameWord(first: string, second: string): boolean {
 
 /** Counts the `keywords` that occur in `text`, ignoring case, accents and word endings. */
 export function countMatchingKeywords(keywords: readonly string[], text: string): number {
-  const words = listWords(text);
+  // "Check-up" is found as "check up" and as "checkup".
+  const words = listWords(text.includes('-') ? `${text} ${text.replaceAll('-', '')}` : text);
   return keywords.filter((keyword) => words.some((word) => isSameWord(keyword, word))).length;
 }
 

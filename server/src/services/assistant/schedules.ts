@@ -24,6 +24,7 @@ export const HALF_DAY_MINUTES = 12 * 60;
 const DEFAULT_DURATION_MINUTES = 60;
 /** A corrected hour this close to the previous one takes its side of noon. */
 const NEARBY_MINUTES = 3 * 60;
+const NEARBY_DAYS = 3;
 
 const MORNING_TITLE = compilePattern`\b${MORNING_ACTIVITY}\b`;
 const EVENING_TITLE = compilePattern`\b${EVENING_ACTIVITY}\b`;
@@ -127,7 +128,7 @@ export function toSchedule(time: EventTime, timeZone: string): Schedule {
 
 /** The parts of a schedule that become obsolete when a correction states the part in the key. */
 const SUPERSEDED_PARTS: { [Part in keyof Schedule]: (keyof Schedule)[] } = {
-  date: ['endDate', 'isPeriod'],
+  date: ['endDate', 'isPeriod', 'isWeekdayOnly'],
   startTime: ['isAllDay', 'isStartAmbiguous'],
   endTime: ['isEndAmbiguous'],
   dayPart: ['isAllDay'],
@@ -147,6 +148,16 @@ function findNearbyStartTime({ startTime }: Schedule, correction: Schedule): str
     .map(toTimeOfDay)[0];
 }
 
+/** A corrected weekday is the one within the period, or nearest to the previous date. */
+function findNearbyDate(base: Schedule, { date, isWeekdayOnly }: Schedule): LocalDate | undefined {
+  if (!base.date || !date || !isWeekdayOnly) return undefined;
+  const nearbyDate = getNextWeekdayDate(
+    addDays(base.date, base.isPeriod ? 0 : -NEARBY_DAYS),
+    getWeekday(date),
+  );
+  return nearbyDate > date ? nearbyDate : date;
+}
+
 /** Applies `correction`, such as "make it 4pm", and keeps the rest of `base`. */
 export function mergeSchedules(base: Schedule, correction: Schedule): Schedule {
   const merged = { ...base };
@@ -157,5 +168,11 @@ export function mergeSchedules(base: Schedule, correction: Schedule): Schedule {
   if (correction.dayPart && !base.isStartAmbiguous) delete merged.startTime;
 
   const startTime = findNearbyStartTime(base, correction);
-  return { ...merged, ...correction, ...(startTime && { startTime, isStartAmbiguous: false }) };
+  const date = findNearbyDate(base, correction);
+  return {
+    ...merged,
+    ...correction,
+    ...(date && { date }),
+    ...(startTime && { startTime, isStartAmbiguous: false }),
+  };
 }

@@ -42,6 +42,18 @@ function parseCompleteClause(clause: string, context: SentenceContext): Command[
   return commands.length > 0 && commands.every(isComplete) ? commands : undefined;
 }
 
+/** Additions to one list share a card. */
+function mergeItemCommands(commands: Command[]): Command[] {
+  const additions = commands.filter((command) => command.intent === 'addItems');
+  return commands.flatMap<Command>((command) => {
+    if (command.intent !== 'addItems') return command;
+    const siblings = additions.filter(({ listId }) => listId === command.listId);
+    return siblings[0] === command
+      ? { ...command, items: siblings.flatMap(({ items }) => items) }
+      : [];
+  });
+}
+
 /** Parses a message that may hold several requests: "add milk and book the dentist Tuesday at 3". */
 export function parseClauses(text: string, context: SentenceContext): Command[] {
   const commands: Command[] = [];
@@ -67,5 +79,8 @@ export function parseClauses(text: string, context: SentenceContext): Command[] 
     commands.push(...headCommands);
     startIndex = index + boundary.length;
   }
-  return [...commands, ...parseSentence(normalizeSentence(text.slice(startIndex)), context)];
+  return mergeItemCommands([
+    ...commands,
+    ...parseSentence(normalizeSentence(text.slice(startIndex)), context),
+  ]);
 }

@@ -14,9 +14,11 @@ import { capitalizeText, GAP, listKeywords, removeSpan, stripRepeatedly } from '
 const COMMAND_VERB = `(?:${ADD_VERB}|${SCHEDULE_VERB})`;
 const ENTRY = `(?:(?:calendar|repeating|recurring) )*(?:${ENTRY_NOUN}|note(?= to| that| of))(?: date)?`;
 
-const CALENDAR_MENTION = compileGlobalPattern`\b(?:on ?to|to|on|into|in) (?:${DETERMINER} )?(?:(?:family|google|shared) )?${CALENDAR_NOUN}\b|\b(?:mark|update) ${DETERMINER} ${CALENDAR_NOUN}(?: with)?|^calendar\b`;
+const CALENDAR_MENTION = compileGlobalPattern`\b(?:on ?to|to|on|into|in) (?:${DETERMINER} )?(?:(?:family|google|shared) )?(?:${CALENDAR_NOUN}|reminders|events)\b|^save the date\b|\b(?:mark|update) ${DETERMINER} ${CALENDAR_NOUN}(?: with)?|^calendar\b`;
 const LEADING_COMMAND = compilePattern`^(?:[,:.-]|(?:${COMMAND_VERB}(?: me| us)?(?: up| down| in| out| off)?(?: time)?|(?:send|give)(?: me| out)?(?= .{0,20}${ENTRY_NOUN})|${REMIND_PHRASE}|${ENTRY}(?: out| set)?|${PLAN_STATEMENT}|${DETERMINER}|new|upcoming|called|named|titled|saying|about|regarding|of|for|as|and|is|it'?s|it|me)(?![\w'-]))`;
 const TRAILING_COMMAND = compilePattern`(?:\b(?:and |so |can you )*(?:(?:${COMMAND_VERB}|mark|make|repeat) (?:it|this|that|(?:${DETERMINER} )?${ENTRY})(?: (?:down|up|in|for (?:it|that|this)))?|remind (?:me|us)(?: (?:of|about) (?:it|that|this))?|and repeat|as an? ${ENTRY}|reminder)|(?<=\n )${COMMAND_VERB})$`;
+const INVITATION =
+  /^send (?:out )?an? (?:calendar |meeting )?(?:invite|invitation|request)(?: out)? to ([^\n]+?)(?: for (\w[^\n]*?))?(?=(?: for)? ?\n|$)/i;
 const DANGLING_WORD =
   /(?:[,:;.(-]|(?:^| )(?:is|are|will be|(?:that|which) is|starts?|begins?|happening|scheduled|for|at|the|an?|and|of|my|from|to))$|^[,:;.)-]/i;
 const LOCATION =
@@ -48,7 +50,11 @@ function joinTitle(text: string): string {
 /** Reads an event's title, place, category and members from a sentence without its time phrases. */
 export function parseEventDetails(remainder: string, context: SentenceContext) {
   const category = extractCategory(remainder, context);
-  const text = removeCommand(category.remainder.replace(CALENDAR_MENTION, GAP));
+  const text = removeCommand(
+    category.remainder
+      .replace(CALENDAR_MENTION, GAP)
+      .replace(INVITATION, (_, guests: string, subject = 'meeting') => `${subject} with ${guests}`),
+  );
   const match = LOCATION.exec(text);
   const titleWithoutPlace = joinTitle(
     match ? removeSpan(text, match.index, match[0].length) : text,

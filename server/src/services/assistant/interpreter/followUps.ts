@@ -17,7 +17,13 @@ import { analyzeSentence, startsWithRequest, type FollowUp } from './sentence';
 import { listKeywords } from './text';
 
 const OPENER = compilePattern`^(?:${CORRECTION_OPENER}[,.]? )*`;
+const QUESTION_OPENER = /^$|\b(?:and|about|meant?)\b/i;
 const ORDINAL_CHOICE = compilePattern`^(?:the )?(${ORDINAL}|last)(?: one)?$`;
+
+/** The JSON round trip drops undefined fields, as storing `topic` did. */
+function hasChanged(command: Command, topic: Topic): boolean {
+  return !isDeepStrictEqual(JSON.parse(JSON.stringify(command)), topic.command);
+}
 
 function findChosenOption({ options = [] }: Topic, message: string, text: string) {
   const ordinal = ORDINAL_CHOICE.exec(text)?.[1];
@@ -36,7 +42,9 @@ function findChosenOption({ options = [] }: Topic, message: string, text: string
 /** "What about Friday?" and "and Sam?" repeat a question for another day or member. */
 function amendQuestion(command: Command, followUp: FollowUp, context: SentenceContext) {
   const members = extractMembers(followUp.remainder, context);
-  if (!('schedule' in command) || listKeywords(members.remainder).length > 0) return undefined;
+  const isRepeated =
+    QUESTION_OPENER.test(followUp.opener) && listKeywords(members.remainder).length === 0;
+  if (!isRepeated || !('schedule' in command)) return undefined;
   return {
     ...command,
     ...(!isScheduleEmpty(followUp.schedule) && {
@@ -67,12 +75,12 @@ function amendCommand(
 
 /**
  * Reads `message` as an answer to the assistant's question or as a change to an open card.
- * `isRequest` says whether it is also understood on its own.
+ * `ownCommands` is what it means on its own.
  */
 export function parseFollowUp(
   message: string,
   topics: readonly Topic[],
-  isRequest: boolean,
+  ownCommands: readonly Command[],
   context: SentenceContext,
 ) {
   if (topics.length === 0) return undefined;
@@ -80,7 +88,10 @@ export function parseFollowUp(
   const correction = OPENER.exec(normalized)?.[0] ?? '';
   const sentence = analyzeSentence(normalized.slice(correction.length), context);
   const opener = correction || (/^(?:and|also)\b/i.exec(message)?.[0] ?? '');
-  const isNewRequest = startsWithRequest(sentence.text) && !/^remove\b/i.test(sentence.text);
+  const isRequest = ownCommands.length > 0;
+  const isNewQuestion = !opener && ownCommands.some(({ intent }) => intent.startsWith('ask'));
+  const isNewRequest =
+    isNewQuestion || (startsWithRequest(sentence.text) && !/^remove\b/i.test(sentence.text));
 
   for (const topic of topics.toReversed()) {
     const followUp = { ...sentence, opener, isRequest, missingPart: topic.missingPart };
@@ -89,8 +100,7 @@ export function parseFollowUp(
       (isNewRequest || topic.missingPart === 'target'
         ? undefined
         : amendCommand(topic.command, followUp, context));
-    if (command && !isDeepStrictEqual(JSON.parse(JSON.stringify(command)), topic.command))
-      return { command, topic };
+    if (command && hasChanged(command, topic)) return { command, topic };
   }
   return undefined;
 }

@@ -17,12 +17,14 @@ const PREPOSITION = /^(?:of|for|with|without|from|in|to|at|on)$/i;
 const STARTS_WITH_TASK = compilePattern`^${TASK_VERB}\b`;
 const CONJOINED = compileGlobalPattern`\b${CONJOINED_PRODUCT.replaceAll(' and ', ' (?:and|&) ')}`;
 const EXCLUSION = /,? (?:but not|but no|and not|except|instead of|not) .*/i;
+const CORRECTED_ITEM =
+  /(?<=^|, | and )(?:(?! and )[^,])+,? (?:no,? wait|(?:sorry,? )?i mean|no,? actually|scratch that),? /i;
 const ITEM_SEPARATOR = /[;\n]|,(?!\d{3})| (?:and|&|\+|plus|as well as) /i;
 const TASK_SEPARATOR = compilePattern`[,;\n]| (?:and|&|then)(?: then| also| to)? (?=${TASK_VERB}\b)`;
 const LEADING_WORD =
   /^(?:[:,.-]|(?:and|also|some|more|an?(?! (?:few|couple|dozen|lot))|the|another|like) )/i;
 const TRAILING_WORD =
-  /(?:[:,.-]| (?:too|as well|also|again|and|(?:from|at) the (?:grocery )?(?:store|shops?|supermarket)))$/i;
+  /(?:[:,.-]| (?:too|as well|also|again|and|on (?:the|your|my) way home|(?:from|at) the (?:grocery )?(?:store|shops?|supermarket)))$/i;
 const LEADING_BUY_VERB = compilePattern`^${BUY_VERB} `;
 const PLACEHOLDER_WORD = /^(?:items?|entry|following|few)$/;
 /** Keeps the words of a conjoined product together until the text has been divided. */
@@ -63,7 +65,7 @@ function splitUnpunctuatedItems(text: string): string[] {
 /** Divides an enumeration into item texts. On a shopping list, "buy" is implied and removed. */
 export function splitItems(text: string, isShopping: boolean): string[] {
   const enumeration = stripRepeatedly(
-    text.replace(EXCLUSION, ''),
+    text.replace(EXCLUSION, '').replace(CORRECTED_ITEM, ''),
     LEADING_WORD,
     ...(isShopping ? [LEADING_BUY_VERB] : []),
   );

@@ -64,6 +64,18 @@ export function findListOfKind(kind: keyof typeof LIST_ALIASES, { records }: Sen
   return lists.length === 1 ? lists[0] : namedList;
 }
 
+/** "Pack" implies the list named Packing. */
+export function findListOfVerb(verb: string, { records }: SentenceContext) {
+  const gerund = `${verb.toLowerCase()}ing`;
+  return records
+    .list('list')
+    .find(
+      ({ name, kind }) =>
+        kind === 'other' &&
+        listWords(name).some((word) => word === gerund || `${word}ing` === gerund),
+    );
+}
+
 export interface ListMention {
   /** Undefined for "the list", and for a name that no list has. */
   list?: RecordOf<'list'>;
@@ -87,7 +99,7 @@ export function extractList(
   const mentions = candidates.flatMap(({ list, name }) => {
     const { value, remainder } = extractMatch(
       text,
-      compilePattern`(?:\b${LIST_PREPOSITION} )?(?:\b${DETERMINER} (?:(?:weekly|current|grocery) )?)?${name} ?lists?\b|\b${LIST_PREPOSITION} (?:${DETERMINER} )?${name}s?(?=$|[,:]| (?:too|as well|add|put|for)\b)|^${name} ?[:-]|^(?<weak>(?:${DETERMINER} )?${name})(?= |$)`,
+      compilePattern`(?:\b${LIST_PREPOSITION} )?(?:\b(?:${DETERMINER}|today|tomorrow) (?:(?:weekly|current|grocery) )?)?(?:${name} ?lists?|list (?:of|for|called) ${name})\b|\b(?:my|our) ${name}$|\b${LIST_PREPOSITION} (?:${DETERMINER} )?${name}s?(?=$|[,:]| (?:too|as well|add|put|for)\b)|^${name} ?[:-]|^(?<weak>(?:${DETERMINER} )?${name})(?= |$)`,
     );
     return value ? { value: { list, isWeak: value.groups?.weak !== undefined }, remainder } : [];
   });

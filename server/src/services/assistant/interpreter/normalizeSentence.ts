@@ -27,6 +27,9 @@ const REWRITE_RULES: RewriteRule[] = [
     compileGlobalPattern`\b(?:${spellings})(?=s?\b)`,
     word,
   ]),
+  [/^\+ ?/, 'add '],
+  [/\b(?:can|could|may) i (?:get|have) /i, 'give me '],
+  [/\b(?:can|could) we get /i, 'get '],
   [/ +/g, ' '],
 ];
 

@@ -1,7 +1,7 @@
 import type { Command } from '../commands';
 import type { SentenceContext } from '../context';
 import { parseAddChore } from './intents/addChore';
-import { parseAddEvent } from './intents/addEvent';
+import { parseAddEvent, parseDatedReminder } from './intents/addEvent';
 import { parseAddItems } from './intents/addItems';
 import { parseAskAgenda } from './intents/askAgenda';
 import { parseAskChores } from './intents/askChores';
@@ -15,6 +15,7 @@ import { analyzeSentence } from './sentence';
 // The first intent that accepts a sentence wins, so the most specific come first.
 const READING_INTENTS = [parseNote, parseAskChores, parseAskList, parseAskAgenda];
 const WRITING_INTENTS = [
+  parseDatedReminder,
   parseCheckOff,
   parseAddChore,
   parseMoveEvent,

@@ -1,5 +1,6 @@
 import { createChoreAction } from '@alcove/shared/assistant/actions';
 import { listChoresOnDate } from '@alcove/shared/chores/choreChart';
+import { sortByText } from '@alcove/shared/text/names';
 import type { CommandOf } from '../commands';
 import type { ReplyContext } from '../context';
 import { readChoreChart, readOpenItems } from '../householdQueries';
@@ -30,7 +31,7 @@ function scoreItem(query: string, text: string): number {
 
 async function proposeItemChecks(command: CheckCommand, context: ReplyContext) {
   const getListName = (listId: string) => context.records.get('list', listId)?.name ?? '';
-  const openItems = await readOpenItems(context, command.listId);
+  const openItems = sortByText(await readOpenItems(context, command.listId), ({ text }) => text);
   const isOneItem = openItems.some(
     ({ text }) => getComparisonKey(text) === getComparisonKey(command.query),
   );

@@ -6,14 +6,7 @@ import { DEFAULT_LISTS, findListById } from '../defaultLists';
 import { readOpenItems } from '../householdQueries';
 import { listKeywords } from '../interpreter/text';
 import { countMatchingKeywords, getComparisonKey } from '../matching';
-import {
-  askForPart,
-  declineCommand,
-  giveAnswer,
-  offerOptions,
-  proposeAction,
-  type Outcome,
-} from './outcome';
+import { askForPart, giveAnswer, offerOptions, proposeAction, type Outcome } from './outcome';
 import { formatCount, formatLines, joinTexts } from './wording';
 
 const NO_LISTS = 'You have no lists yet. Try “Add milk to shopping”.';
@@ -23,19 +16,14 @@ function findList(listId: string | undefined, { records }: ReplyContext) {
   return findListById(listId, records) ?? (lists.length === 1 ? lists[0] : undefined);
 }
 
-function askForList(
-  command: CommandOf<'addItems' | 'askList'>,
-  { records }: ReplyContext,
-): Outcome {
+function askForList(command: CommandOf<'addItems'>, { records }: ReplyContext): Outcome {
   const lists = records.list('list');
-  const isFirstList = lists.length === 0 && command.intent === 'addItems';
-  const options = sortLists(isFirstList ? DEFAULT_LISTS : lists).map(({ id, name }) => ({
+
+  const options = sortLists(lists.length > 0 ? lists : DEFAULT_LISTS).map(({ id, name }) => ({
     label: name,
     command: { ...command, listId: id },
   }));
-  return options.length > 0
-    ? offerOptions(command, 'list', 'Which list?', options)
-    : declineCommand(NO_LISTS);
+  return offerOptions(command, 'list', 'Which list should that go on?', options);
 }
 
 export async function proposeItems(
@@ -67,12 +55,24 @@ export async function proposeItems(
   );
 }
 
+async function answerAllLists(
+  command: CommandOf<'askList'>,
+  context: ReplyContext,
+): Promise<Outcome> {
+  const openItems = await readOpenItems(context);
+  const lines = sortLists(context.records.list('list')).map(({ id, name }) => {
+    const texts = getSortedItems(openItems, id).map(({ text }) => text);
+    return `${name}: ${joinTexts(texts) || 'nothing left'}`;
+  });
+  return giveAnswer(command, lines.length > 0 ? formatLines('Your lists have', lines) : NO_LISTS);
+}
+
 export async function answerList(
   command: CommandOf<'askList'>,
   context: ReplyContext,
 ): Promise<Outcome> {
   const list = findList(command.listId, context);
-  if (!list) return askForList(command, context);
+  if (!list) return answerAllLists(command, context);
   const texts = getSortedItems(await readOpenItems(context, list.id), list.id).map(
     ({ text }) => text,
   );

@@ -15,7 +15,12 @@ import { declineCommand, type Outcome } from './outcome';
 
 export function resolveNote(name: NoteName): Outcome {
   const hasExamples = name === 'help' || name === 'unsupported';
-  return { ...declineCommand(NOTES[name]), choices: hasExamples ? EXAMPLE_MESSAGES : [] };
+  const text = NOTES[name];
+  return {
+    kind: name === 'describeRepeat' ? 'clarify' : 'none',
+    text,
+    choices: hasExamples ? EXAMPLE_MESSAGES : [],
+  };
 }
 
 function dispatchCommand(

@@ -27,7 +27,7 @@ export const EVENT_KIND = defineTerms(`
 export const EVENT_NOUN = defineTerms(`
   ${EVENT_KIND}, ${Object.values(CATEGORY_KEYWORDS).join(', ')}, breakfast, brunch, lunch, dinner, supper,
   coffee with, drinks with, barbecue, bbq, picnic, potluck, play ?date, sleepover, haircut, vet, recital,
-  concert, rehearsal, piano, guitar, violin, choir, band, scouts, club, camp, camping, church, flight,
+  concert, (?<=\\w )show, rehearsal, piano, guitar, violin, choir, band, scouts, club, camp, camping, church, flight,
   vacation, holiday, festival, funeral, ceremony, \\w+ night, babysitter, pick-?up, drop-?off, due,
   pay ?days?, oil change, plumber, electrician, inspection, open house, workshop, seminar, training, meet`);
 
@@ -37,7 +37,7 @@ export const CALENDAR_NOUN = defineTerms(
 
 /** Nouns for a calendar entry that cannot serve as its title. */
 export const ENTRY_NOUN = defineTerms(`
-  events?, entry, entries, invites?, invitations?, reminders?, alerts?, notifications?`);
+  events?, entry, entries, invites?(?! (?!out|to|for)\\w), invitations?, reminders?, alerts?, notifications?`);
 
 export const AGENDA_PHRASE = defineTerms(`
   scheduled, planned, plans?, booked, going on, happening, coming up, upcoming, lined up, on for, up to, reminded,
@@ -52,6 +52,6 @@ export const AVAILABILITY_WORD = defineTerms(
 /** Words of a question about the calendar that are not part of an event's title. */
 export const AGENDA_WORD = defineTerms(`
   ${CALENDAR_NOUN}, ${ENTRY_NOUN}, scheduled, planned, plans?, booked, set, going, happening, coming, upcoming,
-  pending, lined, doing, look, looks, looking, like, time, date, day, week, month, long, many, much, start, starts,
-  begin, begins, end, ends, finish, tell, show, read, list, check, give, find, know, see, seeing, let, need, needs,
-  remind, reminded, details?, information, info, known, supposed, until, left, first, last, anywhere, go, open, display`);
+  pending, important, special, exactly, rundown, overview, summary, location, lined, doing, look, looks, looking, like, time, date, day, week, month, long, many, much, start, starts,
+  begin, begins, end, ends, finish, list, know, see, seeing, let, need, needs,
+  remind, reminded, details?, information, info, known, supposed, until, left, first, last, anywhere, go`);

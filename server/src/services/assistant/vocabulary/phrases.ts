@@ -23,7 +23,7 @@ export const ADD_VERB = defineTerms(`
   add, put, include, insert, append, stick, throw, pop, toss, write, jot, note, enter, place, save`);
 export const SCHEDULE_VERB = defineTerms(`
   schedule, book(?! club| fair| report| group| sale| signing| swap| launch), set ?up, set, create, make(?= an? | new| appointment| reminder),
-  plan, arrange, organi[sz]e, pencil, block(?! party), mark(?= (?:it|this|that|the|my|down|next|on|in|as|off)\\b|\\s*\\n)`);
+  plan, arrange, reserve, fix(?= an? (?:meeting|appointment)), organi[sz]e, pencil, block(?! party), mark(?= (?:it|this|that|the|my|down|next|on|in|as|off)\\b|\\s*(?:\\n|$))`);
 export const MOVE_VERB = defineTerms(
   'move, reschedule, postpone, push, shift, bump, delay, change, switch, bring',
 );
@@ -35,11 +35,11 @@ export const CHECK_VERB = defineTerms('tick, check, cross, mark, scratch, strike
 export const REMINDER_NOUN = defineTerms('reminders?, alerts?, alarms?, notifications?');
 export const REMIND_PHRASE = defineTerms(`
   remind(?: me| us)?, (?:alert|notify|ping|nudge) (?:me|us), remember, (?:don'?t|do not) (?:let (?:me|us) )?forget,
-  (?:i )?(?:want|need|would like) to be (?:reminded|notified), make sure (?:i|we), tell me(?= to )`);
+  (?:i )?(?:(?:want|need|would like) to|should|must) be (?:reminded|notified|alerted), make sure (?:i|we), tell me(?= to | at ), let me know(?= at | to |\\s*\\n)`);
 
 /** Introduces something that the speaker has planned. */
 export const PLAN_STATEMENT = defineTerms(`
-  (?:i|we)(?:'ve| have|ve)? (?:have|got|gotta|need|want|must), (?:i|we)(?:'ll| will) (?:be|have),
+  (?:i|we)(?:'ve| have|ve)? (?:have|got|gotta|need|want|must), (?:i|we)'ve(?= an? ), (?:i|we)(?:'ll| will) (?:be|have),
   (?:i'?m|i am|we'?re|we are)(?: having| hosting| attending|(?= \\w+ing\\b| away| off| out\\b| on | at | in )),
   there(?:'?s| is| will be), (?:need|have|got)(?= to | an? ), gotta`);
 
@@ -55,15 +55,17 @@ export const DETERMINER = defineTerms(
 
 /** Begins a question whatever follows. */
 export const QUESTION_OPENER = defineTerms(`
-  what, when, where, who, whose, which, why, how, is, are, am, was, were, does, did, has, any, anything,
-  (?:do|have|will|should|can) (?:i|we|you|they|there|the|my|our|it), tell (?:me|us)(?! to ), let me know,
-  (?:remind me|know|see|check|find out) (?:of |about )?(?:what|when|where|who|which|how|if|whether)`);
+  (?:(?:at|on|for) )?what, when, where, who, whose, which, why, anyone, how, is, are, am, was, were, does, did, has, any, anything,
+  (?:do|have|will|should|can) (?:i|we|you|they|there|the|my|our|it), tell (?:me|us)(?! to | at ), let me know(?! at | to ),
+  (?:remind me|know|see|check|find out|i forgo?e?t|i wonder) (?:of |about )?(?:what|when(?! (?:i|we)\\b.*(?<!have|need|supposed) to )|where|who|which|how|if|whether),
+  remind me (?:of|about) (?:all )?(?:my |our |the |any )?(?:\\w+ )?(?:schedule|agenda|plans|appointments|meetings|events)`);
 
 /** Begins a question only when its object is a list, the chores or the calendar. */
 export const LOOKUP_VERB = defineTerms(`
   show, read, list, check(?! off), display, open, view, see, hear, know, find, search, repeat, recite,
   review, give, get, tell, say, name, describe, confirm, pull up, bring up, look (?:up|at), go (?:over|through),
-  run (?:through|down), (?:brief|update|inform) me, summari[sz]e`);
+  run (?:through|down), (?:brief|update|inform) me, summari[sz]e, let me (?:see|hear|have),
+  details, information, info`);
 
 /** Begins a request for something other than a calendar, a list or a chore. */
 export const FOREIGN_COMMAND = defineTerms(`
@@ -74,7 +76,9 @@ export const FOREIGN_COMMAND = defineTerms(`
   spell, convert, calculate, sing, tell, give me(?! an? (?:remind|alert|notif)), show me, find, get me, read me,
   (?:book|call|order|get|reserve) (?:me )?(?:an? |the |my )?(?:taxi|cab|uber|lyft|ride|train|ticket|flight),
   order (?:me |an? |some )*(?:pizza|takeaway|takeout|food|sushi|chinese), (?:make|brew|start|prepare) (?:me |a |some |my |the |cup of )*coffee,
-  put on (?:some|a)`);
+  put on (?:some|a), recommend, suggest, complain, ask, message, share, contact, check (?:my |for )?(?:mail|messages),
+  (?:start|run|stop|activate) (?:the |my )?(?:robot|vacuum|roomba|timer|radio),
+  (?:i|we) (?:need|want|would like) (?:an? |to (?:book|get) an? )?(?:taxi|cab|uber|lyft|ride|(?:train )?ticket)`);
 
 /** Subjects that other assistants handle. */
 export const FOREIGN_TOPIC = defineTerms(`
@@ -83,6 +87,11 @@ export const FOREIGN_TOPIC = defineTerms(`
   phone number, play ?lists?, songs?, music, albums?, radio, podcasts?, audio ?books?, volume, lights?,
   thermostat, facebook, twitter, instagram, jokes?, recipes?, scores?, time ?zone, world, near (?:me|by|here),
   nearby, local, in (?:my |the |this )?(?:town|area|city), tv, netflix, horoscope, lottery, president, playing`);
+
+/** Shows that a question about a time concerns the outside world. */
+export const PUBLIC_HAPPENING = defineTerms(`
+  close[sd]?, open(?:s|ing)?(?! house), delivered, delivery, order, food, pizza, takeaway, taxi, bus, sun, released,
+  come out, on air, born, elections?, eclipse, easter, christmas, thanksgiving, daylight, (?:can|should) i`);
 
 /** Words that never identify an event, an item or a chore. */
 export const FUNCTION_WORD = defineTerms(`
@@ -108,6 +117,8 @@ export const SPELLINGS = {
   twelfth: 'twelveth|twelth',
   ninth: 'nineth',
   forty: 'fourty',
+  what: 'wat|wht|waht|whta',
+  when: '^wen|whn|wehn',
   next: 'nxt',
   every: 'evry|evey',
   'every day': 'everyday',

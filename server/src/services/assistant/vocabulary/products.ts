@@ -38,7 +38,7 @@ const HOUSEHOLD_SUPPLY = defineTerms(`
 export const PRODUCT_SUFFIX = defineTerms(`
   bag, bar, bottle, box, breast, broth, chop, cleaner, crumb, crust, cube, cup, dip, dough, dressing, drink, extract, fillet,
   filter, finger, flake, food, leg, liquid, mix, nugget, paper, paste, patt(?:y|ie), plate, pod, pouch, powder, puree,
-  ring, roll, sauce, seasoning, seed, sheet, shell, slice, softener, spray, spread, stick, stock, tablet, tender, thigh, wing, wrap`);
+  ring, roll, sauce, seasoning, seed, sheet, shell, slice, softener, spray, spread, stick, stock, tablet, tender, thigh, treat, wing, wrap`);
 
 export const PRODUCT = defineTerms(`
   ${FRUIT}, ${VEGETABLE}, ${PROTEIN}, ${NUT}, ${CHEESE}, ${PANTRY}, ${HOUSEHOLD_SUPPLY}, ${PRODUCT_SUFFIX}`);
@@ -46,7 +46,7 @@ export const PRODUCT = defineTerms(`
 /** Things that people list but that do not suggest the shopping list. */
 export const BELONGING = defineTerms(`
   backpack, blanket, camera, charger, coat, flashlight, hat, jacket, passport, pillow, raincoat, stroller,
-  sweater, swimsuit, tent, umbrella, wallet`);
+  sweater, swimsuit, underwear, medicine, sunblock, sunhat, hairbrush, tent, umbrella, wallet`);
 
 /** Pairs of words that name one product although the first could end an item. */
 export const COMPOUND_PRODUCT = defineTerms(`

@@ -4,7 +4,7 @@ import { getWeekday } from '@alcove/shared/calendar/dates';
 import { DETERMINER } from '../../vocabulary/phrases';
 import { CHORE_OBJECT, CHORE_VERB } from '../../vocabulary/tasks';
 import { compileGlobalPattern, compilePattern } from '../../vocabulary/terms';
-import { extractMembers, findSpeakerId } from '../mentions';
+import { extractList, extractMembers, findSpeakerId } from '../mentions';
 import { NUMBER, parseNumber } from '../numbers';
 import type { FollowUp, IntentParser } from '../sentence';
 import { capitalizeText, extractMatch, GAP, listKeywords, stripRepeatedly } from '../text';
@@ -15,9 +15,9 @@ const POINTS = compilePattern`\b(?:(?:for|worth|(?:and )?(?:gets?|earns?)|at|wit
 const DAYS = compilePattern`\b(?:on |every |each |at )?(?:the )?(${WEEKDAY_SET})(?: (?:morning|afternoon|evening|night)s?)?`;
 const CHORE_WORD = /\bchores?\b|^assign\b/i;
 const DUTY =
-  /(?:'s|s|my|new|a) (?:new )?(?:job|duty|responsibility)\b(?! interview| fair)|\b(?:job for|in charge of|responsible for)\b/i;
+  /(?:'s|s|my|new|a) (?:new )?(?:job|duty|responsibility|turn to)\b(?! interview| fair)|\b(?:job for|in charge of|responsible for)\b/i;
 const HOUSEWORK = compilePattern`\b${CHORE_OBJECT}\b`;
-const CHORE_MENTION = compileGlobalPattern`\b(?:(?:as|on|to) )?(?:${DETERMINER} )?(?:new |weekly |recurring )*(?:chores?|job|duty|responsibility|task)(?: chart| list| board)?\b|\bin charge of\b|\bresponsible for\b`;
+const CHORE_MENTION = compileGlobalPattern`\b(?:(?:as|on|to) )?(?:${DETERMINER} )?(?:new |weekly |recurring )*(?:chores?|job|duty|responsibility|task|turn(?= to))(?: chart| list| board)?\b|\bin charge of\b|\bresponsible for\b`;
 const LEADING_COMMAND =
   /^(?:add|assign|give|create|new|have|let|get(?= +\n)|schedule|set up|set(?= +\n)|make(?= +\n| \w+ing| (?:the )?(?:dishes|laundry))|put(?! away| out)(?=[^]*\b(?:on|down)\b))\b/i;
 const LEADING_WORD =
@@ -58,11 +58,16 @@ function parseChoreParts(text: string, context: SentenceContext) {
 /** A chore is named as one, carries points, or is housework that a member does regularly. */
 export const parseAddChore: IntentParser = ({ text, schedule }, context) => {
   const isRoutine =
-    schedule.repeat && !schedule.startTime && HOUSEWORK.test(text) && !/\bremind/i.test(text);
+    (schedule.repeat ?? (schedule.endDate && DAYS.test(text))) &&
+    !schedule.startTime &&
+    HOUSEWORK.test(text) &&
+    !/\bremind/i.test(text);
   const isMembersDuty =
     (isRoutine || DUTY.test(text)) && extractMembers(text, context).value.length > 0;
   const hasPoints = POINTS.test(text) && !/\bstars?\b|\bpoint \w+$/i.test(text.replace(DAYS, ''));
   if (!CHORE_WORD.test(text) && !hasPoints && !isMembersDuty) return undefined;
+  if (/^(?:add|put)/i.test(text) && extractList(text, context).value?.list?.kind === 'shopping')
+    return undefined;
   const { memberIds, ...parts } = parseChoreParts(text, context);
   return memberIds.map((memberId) => ({ intent: 'addChore', memberId, ...parts }));
 };

@@ -1,5 +1,6 @@
 import type { CommandOf } from '../../commands';
 import type { SentenceContext } from '../../context';
+import { countMatchingKeywords } from '../../matching';
 import { mergeSchedules } from '../../schedules';
 import {
   ADD_VERB,
@@ -12,17 +13,18 @@ import { compilePattern } from '../../vocabulary/terms';
 import { parseEventDetails } from '../eventDetails';
 import { mentionsCalendar, mentionsEvent } from '../eventSearch';
 import { extractMembers } from '../mentions';
-import type { FollowUp, IntentParser, Sentence } from '../sentence';
+import { analyzeSentence, type FollowUp, type IntentParser, type Sentence } from '../sentence';
 import { capitalizeText, listKeywords } from '../text';
 import { hasUnsupportedRepeat } from '../time/repeats';
 
 const REMINDER = compilePattern`^${REMIND_PHRASE}\b|\bremind (?:me|us)\b|^wake (?:me|us)\b|^schedule\b`;
-const COMMAND = compilePattern`^\s*(?:${ADD_VERB}|${SCHEDULE_VERB}|new)\b`;
+const COMMAND = compilePattern`^\s*(?:${ADD_VERB}|${SCHEDULE_VERB}|new|calendar)\b`;
 const FOREIGN_REQUEST = compilePattern`^${FOREIGN_COMMAND}\b`;
 const PLAN = compilePattern`^[\s,]*${PLAN_STATEMENT}\b`;
 /** Marks small talk that happens to name a day: "see you tomorrow", "today was long". */
 const REMARK =
   /\b(?:you|your|was|were|had|went|happy(?! hour)|love|hate|hope|wish|feel(?:ing|s)?|tired|tgif|can'?t wait)\b|^\s*(?:i|it|it'?s|that|this|good|nice|great|what)\b(?! friday)|\b(?:is|be|have) (?:a |an |so |such a |very |really |too )*(?:good|bad|nice|great|long|fun|hot|cold|busy|boring|beautiful|lovely|another)\b/i;
+const TITLED_CORRECTION = /^(?:make|change|move) (.+? to|(?:the )?\S+) (.+)/i;
 const RENAME =
   /^(?:(?:call|name|title|rename) (?:it|that)(?: to)?|change the (?:title|name) to|called) (.+)/i;
 
@@ -51,6 +53,24 @@ export const parseAddEvent: IntentParser = (sentence, context) => {
   return { intent: 'addEvent', schedule, ...parseEventDetails(remainder, context) };
 };
 
+/** A dated reminder is an event, even when it speaks of a list, a chore or a cancellation. */
+export const parseDatedReminder: IntentParser = (sentence, context) =>
+  sentence.isDated && /^(?:remind (?:me|us)|set (?:an? )?reminder)\b/i.test(sentence.text)
+    ? parseAddEvent(sentence, context)
+    : undefined;
+
+/** Reads "make the dentist 4pm" as "4pm" for the card titled "Dentist". */
+function removeTitleReference(
+  title: string,
+  followUp: FollowUp,
+  context: SentenceContext,
+): Sentence {
+  const [, subject = '', correction = ''] = TITLED_CORRECTION.exec(followUp.text) ?? [];
+  return countMatchingKeywords(listKeywords(subject), title) > 0
+    ? analyzeSentence(correction, context)
+    : followUp;
+}
+
 /** "Make it 4pm", "at the library", "for Leo", "call it check-up". */
 export function amendAddEvent(
   command: CommandOf<'addEvent'>,
@@ -60,7 +80,8 @@ export function amendAddEvent(
   const newTitle = RENAME.exec(followUp.text)?.[1];
   if (newTitle) return { ...command, title: capitalizeText(newTitle) };
 
-  const details = parseEventDetails(followUp.remainder, context);
+  const { schedule, remainder } = removeTitleReference(command.title, followUp, context);
+  const details = parseEventDetails(remainder, context);
   const otherWords = listKeywords(
     extractMembers(details.title.replace(/^(?:at|in) .*/i, ''), context).remainder,
   );
@@ -69,7 +90,7 @@ export function amendAddEvent(
   return {
     ...command,
     title: isTitle ? details.title : command.title,
-    schedule: mergeSchedules(command.schedule, followUp.schedule),
+    schedule: mergeSchedules(command.schedule, schedule),
     location: details.location ?? command.location,
     categoryId: details.title
       ? (command.categoryId ?? details.categoryId)

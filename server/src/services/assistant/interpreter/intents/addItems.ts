@@ -8,29 +8,33 @@ import { BUY_VERB } from '../../vocabulary/tasks';
 import { compilePattern } from '../../vocabulary/terms';
 import { mentionsCalendar, mentionsEvent } from '../eventSearch';
 import { mentionsProduct, splitItems, startsWithTask } from '../items';
-import { extractList, findListOfKind } from '../mentions';
+import { extractList, findListOfKind, findListOfVerb } from '../mentions';
 import type { FollowUp, IntentParser, Sentence } from '../sentence';
 import { GAP, listKeywords, stripRepeatedly } from '../text';
 
 const SUBJECT =
   "(?:(?:i|we)(?:'?re|'?m|'?ve|'ll| are| am| have| will)? )?(?:(?:also|still|just|almost|nearly|all|gonna|really) )*";
-const SHORTAGE = `${SUBJECT}(?:(?:(?:running|ran|run|getting) )?(?:out of|low on|short on)|no more|(?:don'?t|do not) have (?:any|enough)|used (?:up|the last of))`;
+const SHORTAGE = `${SUBJECT}(?:(?:(?:running|ran|run|getting) )?(?:out of|low on|short on)|(?:no )?more|(?:don'?t|do not) have (?:any|enough)|used (?:up|the last of))`;
 const NEED = `(?:${SUBJECT}(?:need|could use)|\\w+ needs)`;
 const TASK_INTRODUCTION = `(?:${REMIND_PHRASE}|(?:set|add|create|make) (?:an? )?(?:${REMINDER_NOUN}|note|task)|reminder|${SUBJECT}(?:need|have|got))`;
 
 const ADDITION = compilePattern`^${ADD_VERB}\b`;
 const SHORTAGE_REPORT = compilePattern`^${SHORTAGE} (.+)|^(.+) (?:is|are) (?:running (?:low|out)|(?:almost |all )gone)$`;
 const NEED_REPORT = compilePattern`^(?:${NEED}|(?:don'?t|do not) forget) (?!to )(.+)`;
-const TASK_REQUEST = compilePattern`^(?:${TASK_INTRODUCTION}(?: (?:when|if|for me)\b.*?)? to|note to self[:,]?) (.+)`;
+const TASK_REQUEST = compilePattern`^(?:${TASK_INTRODUCTION}(?: (?:when|if|for me)\b.*?)? to|(?:note to self|(?:new|add(?: a)?) (?:task|to-do))[:,]?) (.+)`;
 const PURCHASE = compilePattern`^${BUY_VERB} `;
-const LEADING_COMMAND = compilePattern`^(?:[,:-]|(?:${ADD_VERB}(?! tarts?| mats?| cards?)(?: down| in)?|${TASK_INTRODUCTION} to|${REMIND_PHRASE}|${SHORTAGE}|${NEED}|needs|(?:i|we) want|make sure|(?:update|open|edit)$|with|and|that|to)(?![\w-]))`;
-const TRAILING_COMMAND = compilePattern`(?:,|\b(?:so |and |can you )*${ADD_VERB}(?: (?:it|them|that|those|some))| added| (?:should|needs? to|can) (?:go|be)| is| are| goes)$`;
+const LEADING_COMMAND = compilePattern`^(?:[,:-]|(?:${ADD_VERB}(?! tarts?| mats?| cards?)(?: down| in)?|${TASK_INTRODUCTION} to|${REMIND_PHRASE}|${SHORTAGE}|${NEED}|needs|(?:i|we) want|make sure|list|(?:update|open|edit)$|with|and|that|to)(?![\w-]))`;
+const TRAILING_COMMAND = compilePattern`(?:,|\b(?:so |and |can you )*${ADD_VERB}(?: (?:it|them|that|those|some))| added| (?:should|needs? to|can) (?:go|be)| (?:is|are)(?: finished| gone| empty| out| low| running (?:low|out))?| goes)$`;
+/** Follows the list's name without being an item: "…to the packing list for the trip". */
+const PURPOSE = /^(?:for|so|because|since|today|tomorrow|tonight|this|next|before|when|we|i)\b/i;
+const MAX_BARE_ITEM_WORDS = 2;
 
 function removeCommand(text: string): string {
   return text
     .split(GAP)
     .map((part) => stripRepeatedly(part, LEADING_COMMAND, TRAILING_COMMAND))
     .filter(Boolean)
+    .filter((part, index) => index === 0 || !PURPOSE.test(part))
     .join(GAP);
 }
 
@@ -77,6 +81,10 @@ function parseImpliedList(
   if (isDated) return undefined;
 
   const task = TASK_REQUEST.exec(text)?.[1];
+  const [, verb = '', objects] = /^(\w+) (.+)/.exec(task ?? text) ?? [];
+  const verbList = findListOfVerb(verb, context);
+  if (objects && verbList) return createCommand(objects, verbList);
+
   const isReminder = /remind|remember|forget|note/i.test(text);
   if (
     task &&
@@ -103,6 +111,7 @@ export const parseAddItems: IntentParser = (sentence, context) => {
   const { value: mention, remainder } = extractList(sentence.text, context);
   if (!mention || (mention.isWeak && sentence.isDated)) return parseImpliedList(sentence, context);
   if (sentence.schedule.startTime && /^(?:remind|set)/i.test(sentence.text)) return undefined;
+  if (sentence.isLookup && !mention.list) return undefined;
   const itemsText = removeCommand(remainder);
   return createCommand(
     itemsText,
@@ -133,7 +142,9 @@ export function amendAddItems(
   const isEnumeration =
     !followUp.isRequest &&
     !isDated &&
-    (/\b(?:and|also|mean|meant|said|make|change)\b/i.test(opener) || mentionsProduct(text));
+    (/\b(?:and|also|mean|meant|said|make|change)\b/i.test(opener) ||
+      (mentionsProduct(text) &&
+        splitItems(text, true).every((item) => item.split(' ').length <= MAX_BARE_ITEM_WORDS)));
   if (!isEnumeration && missingPart !== 'items') return undefined;
   const list =
     mention?.list ?? findListById(command.listId, context.records) ?? inferList(remainder, context);

@@ -5,7 +5,8 @@ import type { IntentParser } from '../sentence';
 import { listKeywords } from '../text';
 
 const CHORE_QUESTION = compilePattern`\bchores?\b|\bwhose (?:turn|job)\b|^what jobs|^(?:who|did|has)\b.*\b${CHORE_OBJECT}\b`;
-const POINTS_QUESTION = /\b(?:points|pts|leaderboard)\b|^who is (?:winning|ahead|in the lead)\s*$/i;
+const POINTS_QUESTION =
+  /\b(?:points|pts|leaderboard)\b(?! (?:of|did the|in the|does the))|^who is (?:winning|ahead|in the lead)\s*$/i;
 const TOPIC_WORD = /^(?:chores?|points|chart|leaderboard)$/;
 
 export const parseAskChores: IntentParser = ({ text, remainder, schedule, isLookup }, context) => {

@@ -1,9 +1,9 @@
 import type { SentenceContext } from '../../context';
 import { mentionsCalendar, mentionsEvent } from '../eventSearch';
 import { mentionsProduct } from '../items';
-import { extractList, findListOfKind } from '../mentions';
+import { extractList, findListOfKind, findListOfVerb } from '../mentions';
 import type { IntentParser, Sentence } from '../sentence';
-import { listKeywords, listWords } from '../text';
+import { listKeywords } from '../text';
 
 const ITEM_QUESTION =
   /^(?:is|are|(?:do|did|have) \w+ (?:already |still )?(?:have|need|add|added|put|got)|.*\b(?:if|whether))(?: there| to (?:buy|get))? (.+)/is;
@@ -17,9 +17,7 @@ function findImpliedList({ text, isDated }: Sentence, context: SentenceContext) 
   const verb = match[1]?.toLowerCase();
   if (verb === 'do') return isDated ? undefined : findListOfKind('todo', context);
   if (verb && !/^(?:buy|get|pick|grab)$/.test(verb)) {
-    return context.records
-      .list('list')
-      .find(({ name }) => listWords(name).some((word) => word === verb || word === `${verb}ing`));
+    return findListOfVerb(verb, context);
   }
   const isAboutShopping =
     /\b(?:buy|store|shops?|supermarket|grocer\w+)\b|(?:need|get|of|on)$/i.test(text) ||
@@ -29,12 +27,18 @@ function findImpliedList({ text, isDated }: Sentence, context: SentenceContext) 
 
 export const parseAskList: IntentParser = (sentence, context) => {
   const { text, isLookup, isQuestion, hasForeignTopic } = sentence;
-  const { value: mention, remainder } = extractList(text, context);
-  const isNameAlone = mention !== undefined && listKeywords(remainder).length === 0;
+  const { value: mention, remainder } = extractList(sentence.remainder, context);
+  const isNameAlone =
+    mention !== undefined &&
+    listKeywords(remainder).every((word) => /^(?:contents?|items|details)$/.test(word));
+  if (/^(?:all )?(?:my |our )?lists$/i.test(text)) return { intent: 'askListNames' };
   if (!(isLookup || isNameAlone) || /\boff\b|\band add\b/i.test(text)) return undefined;
+  if (/^list /i.test(text) && mentionsProduct(remainder)) return undefined;
   if (hasForeignTopic && !mention?.list) return undefined;
   if (!mention?.list && /\blists\b|\blist names\b/i.test(text)) return { intent: 'askListNames' };
-  if (mention?.hasUnknownName && (mentionsCalendar(text) || mentionsEvent(text))) return undefined;
+  const isOtherSubject =
+    mentionsCalendar(text) || mentionsEvent(text) || /\ba list of\b/i.test(text);
+  if (mention && !mention.list && isOtherSubject) return undefined;
 
   const list = mention?.list ?? (isQuestion ? findImpliedList(sentence, context) : undefined);
   if (!mention && !list) return undefined;

@@ -25,9 +25,10 @@ const NOTE_PATTERNS: [NoteName, RegExp][] = [
     'manageChores',
     compilePattern`^(?:${DELETE_VERB}(?! the table)|change|rename|reassign|swap)\b[^,]*\bchores?\b(?! for)`,
   ],
+  ['manageEvents', /^(?:rename|edit)\b(?!.* list)/i],
   [
-    'manageEvents',
-    /^(?:rename|edit)\b|^(?:repeat|make|set) (?:this|that|the|an) (?:calendar )?(?:event|reminder)(?:$| (?:in|as|to) (?:my|repe|recur)| repe| recur)/i,
+    'describeRepeat',
+    /^(?:repeat|make|set) (?:this|that|the|an) (?:calendar )?(?:event|reminder)(?:$| (?:in|as|to) (?:my|repe|recur)| repe| recur)/i,
   ],
 ];
 

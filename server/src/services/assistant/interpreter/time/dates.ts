@@ -11,7 +11,7 @@ import type { Schedule } from '../../commands';
 import type { SentenceContext } from '../../context';
 import { getLocaleConventions } from '../../locales';
 import { compilePattern } from '../../vocabulary/terms';
-import { DAY_NAME, MONTH, WEEKDAY_NAMED_EVENT } from '../../vocabulary/time';
+import { DAY_NAME, MONTH, WEEKDAY, WEEKDAY_NAMED_EVENT } from '../../vocabulary/time';
 import { extractMatch, removeSpan, type Extraction } from '../text';
 import { DATE_PHRASES, type DatePhrase } from './datePhrases';
 
@@ -22,6 +22,7 @@ const DATE_EVIDENCE = compilePattern`\b(?:${DAY_NAME}|yesterday)\b|\d/\d|\d{4}-\
 const NAME_PREFIX = /\b(?:dr|mr|mrs|ms|the|with|i|we|he|she|they)\.? $/i;
 const DATE_PREPOSITION =
   /\b(?:(?:starting|starts|beginning) )?(?:(?:on|for|from|by|over|starting|beginning) )?(?:(?:this |the )?(?:up)?coming |the )?$/i;
+const WEEKDAY_ALONE = compilePattern`^\W*(?:on )?${WEEKDAY}\W*$`;
 const NAMED_EVENT = compilePattern`${WEEKDAY_NAMED_EVENT}`;
 const IMPOSSIBLE_DATE = compilePattern`\b(?:on )?(?:${MONTH} \d\d?(?:th)?|\d\d?th ${MONTH}|\d\d?/\d\d)\b`;
 
@@ -108,6 +109,8 @@ export function extractDates(
     Number(result.start.isCertain('day') || /^on /i.test(result.text));
   const [best] = chrono
     .parse(text, new Date(`${today}T11:00`), { forwardDate: true })
+    // "Two days before the party" counts from an event, not from today.
+    .filter((result) => !/\b(?:before|after)$/i.test(result.text))
     .sort((first, second) => scoreResult(second) - scoreResult(first));
 
   if (!best) {
@@ -119,6 +122,7 @@ export function extractDates(
   return {
     value: {
       date: toLocalDate(best.start),
+      ...(WEEKDAY_ALONE.test(best.text) && { isWeekdayOnly: true }),
       ...(best.end && { endDate: toLocalDate(best.end) }),
       ...(best.tags().has(PERIOD_TAG) && { isPeriod: true }),
     },

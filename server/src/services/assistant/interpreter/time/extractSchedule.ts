@@ -1,10 +1,16 @@
-import { addDays, DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_DAY } from '@alcove/shared/calendar/dates';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+} from '@alcove/shared/calendar/dates';
 import { parseTimeOfDay, toLocalDateTime, toTimeOfDay } from '@alcove/shared/calendar/timeZones';
 import type { Schedule } from '../../commands';
 import type { SentenceContext } from '../../context';
 import { getFirstRepeatDate, getStartMinutes } from '../../schedules';
 import { compilePattern } from '../../vocabulary/terms';
-import { DAY_NAME, WEEKDAY } from '../../vocabulary/time';
+import { DAY_NAME } from '../../vocabulary/time';
 import { extractMatch, GAP, type Extraction } from '../text';
 import { extractClockTime } from './clockTimes';
 import { extractDates } from './dates';
@@ -18,6 +24,7 @@ type Stage = (text: string, schedule: Schedule, context: SentenceContext) => Ext
 const ADVANCE_NOTICE = compilePattern`\b(?:(?:and )?remind me |with an? (?:reminder|alert) )?${DURATION} (?:before(?:hand)?|ahead|prior|in advance)(?: it)?(?=$|,| (?:about|of|to)\b)`;
 const RELATIVE_TIME = compilePattern`\b(?:(?:in|after) (?:about |like )?(${CLOCK_DURATION})(?: from now)?|(${CLOCK_DURATION}) from now)\b`;
 const RANGE_BETWEEN_TIMES = /\n.* (?:to|until|till?|through|-) .*\n/i;
+const IMPOSSIBLE_TIME = /\b(?:at )?\d+(?::\d\d(?: ?[ap]m)?| ?[ap]m)\b/i;
 const ALL_DAY = /\b(?:for )?(?:the )?(?:all|whole|entire|full)[ -]day\b/i;
 const DAY_PART = compilePattern`\b(?:(?:later )?(?<today>this (?=morning|afternoon|evening)|to(?=night))|in the |at (?=night)|(?<=\b(?:${DAY_NAME}s?|yesterday|weekday) )|(?<daily>(?:every|each) )|^)(?<part>morning|afternoon|evening|night)(?<plural>s)?\b(?<!^\w+(?<!tonight)(?= \w))`;
 
@@ -53,6 +60,14 @@ const readClockTimes: Stage = (text) => {
     value: { ...first.value, endTime: second.startTime, isEndAmbiguous: second.isStartAmbiguous },
     remainder,
   };
+};
+
+/** "25:00" becomes a length without a start, so the reply asks for the time. */
+const readImpossibleTime: Stage = (text, { startTime }) => {
+  const { value, remainder } = extractMatch(text, IMPOSSIBLE_TIME);
+  return value && !startTime
+    ? { value: { durationMinutes: MINUTES_PER_HOUR }, remainder }
+    : { value: {}, remainder: text };
 };
 
 const readDayPart: Stage = (text) => {
@@ -96,8 +111,15 @@ const readDates: Stage = (text, { endTime, repeat }, context) => {
   };
 };
 
-const STAGES = [readRelativeTime, readLength, readClockTimes, readDayPart, readRepeat, readDates];
-const BARE_WEEKDAY = compilePattern`(?<!this )\b${WEEKDAY}\b`;
+const STAGES = [
+  readRelativeTime,
+  readLength,
+  readClockTimes,
+  readImpossibleTime,
+  readDayPart,
+  readRepeat,
+  readDates,
+];
 
 /** Applies the rules that depend on several parts of the schedule. */
 function reconcileParts(schedule: Schedule, text: string, context: SentenceContext): Schedule {
@@ -120,8 +142,10 @@ function reconcileParts(schedule: Schedule, text: string, context: SentenceConte
   const hasPassed =
     date === today &&
     getStartMinutes(schedule, text) < toLocalDateTime(nowMs, timeZone).minutes - 1;
-  const meansNextWeek = hasPassed && !schedule.endDate && BARE_WEEKDAY.test(text);
-  return meansNextWeek ? { ...schedule, date: addDays(today, DAYS_PER_WEEK) } : schedule;
+
+  return hasPassed && schedule.isWeekdayOnly
+    ? { ...schedule, date: addDays(today, DAYS_PER_WEEK) }
+    : schedule;
 }
 
 /** Extracts everything that `sentence` says about dates, times, length and repeats. */

@@ -31,7 +31,11 @@ const REWRITE_RULES: RewriteRule[] = [
   [/(?<!(?:room|gate|apt|unit|seat) )\b(\d\d?(?::\d\d)?[ap])\b/g, '$1m'],
 
   // Dates: "march the ninth", "march twenty two", "ten march".
-  [compileGlobalPattern`\b(${MONTH}(?: ${ORDINAL} ${RANGE_WORD})?) the (?=${ORDINAL})`, '$1 '],
+  [
+    compileGlobalPattern`\b(?:two thousand(?: and)?|twenty(?= (?:twenty|thirty))) (${CARDINAL_WORD})\b`,
+    (_, year) => String(2000 + parseNumber(year)),
+  ],
+  [compileGlobalPattern`\b(${MONTH}) the (?=${ORDINAL})`, '$1 '],
   [
     compileGlobalPattern`\b(${MONTH}) (${ORDINAL}|${CARDINAL_WORD})\b(?! ?[ap]m\b)`,
     (_, month, day) => `${month} ${parseNumber(day)}th`,
@@ -39,6 +43,10 @@ const REWRITE_RULES: RewriteRule[] = [
   [
     compileGlobalPattern`(?<!\bat )\b(${ORDINAL}|${CARDINAL_WORD}) (?:of )?(${MONTH})\b(?! \d+th)`,
     (_, day, month) => `${parseNumber(day)}th ${month}`,
+  ],
+  [
+    compileGlobalPattern`\b(${MONTH} \d\d?(?:th)?) ${RANGE_WORD} (?:the )?(${ORDINAL}|\d\d?$)\b(?! ${MONTH})`,
+    (_, start, endDay) => `${start} to ${parseNumber(endDay)}th`,
   ],
 
   // Clock times: "noon", "half past four", "quarter to six", "nine thirty", "930am".
@@ -61,9 +69,15 @@ const REWRITE_RULES: RewriteRule[] = [
     (_, hour) => formatClock(parseNumber(hour), 0),
   ],
   [
-    compileGlobalPattern`\bat (${CARDINAL_WORD}) hundred(?: hours)?\b`,
-    (_, hour) => `at ${formatClock(parseNumber(hour), 0)}`,
+    compileGlobalPattern`\bat (one thousand )?(${CARDINAL_WORD}) hundred(?: hours| (?:and )?(${MINUTES}))?\b`,
+    (_, thousand, hundreds, minutes = '0') =>
+      `at ${formatClock((thousand ? 10 : 0) + parseNumber(hundreds), parseNumber(minutes))}`,
   ],
+  [
+    compileGlobalPattern`(?<![$£€.])\b(\d\d?)\.([0-5][05])(?= (?:on )?${DAY_NAME}| ?- ?\d)`,
+    '$1:$2',
+  ],
+  [/(?<=:\d\d ?- ?)(\d\d?)\.?([0-5][05])\b/g, '$1:$2'],
   [/\b(\d\d?)[.;]?([0-5]\d)(?= ?[ap]m\b)/gi, '$1:$2'],
   [
     compileGlobalPattern`(?<=\b(?:at|from|until|${DAY_NAME}) )([01]?\d|2[0-3])[.h]?([0-5][05])\b(?!(?: \w+){1,2} ${STREET_TYPE}\b)`,
