@@ -15,8 +15,11 @@ const COMMAND_VERB = `(?:${ADD_VERB}|${SCHEDULE_VERB})`;
 const ENTRY = `(?:(?:calendar|repeating|recurring) )*(?:${ENTRY_NOUN}|note(?= to| that| of))(?: date)?`;
 
 const CALENDAR_MENTION = compileGlobalPattern`\b(?:on ?to|to|on|into|in) (?:${DETERMINER} )?(?:(?:family|google|shared) )?(?:${CALENDAR_NOUN}|reminders|events)\b|^save the date\b|\b(?:mark|update) ${DETERMINER} ${CALENDAR_NOUN}(?: with)?|^calendar\b`;
-const LEADING_COMMAND = compilePattern`^(?:[,:.-]|(?:${COMMAND_VERB}(?: me| us)?(?: up| down| in| out| off)?(?: time)?|(?:send|give)(?: me| out)?(?= .{0,20}${ENTRY_NOUN})|${REMIND_PHRASE}|${ENTRY}(?: out| set)?|${PLAN_STATEMENT}|${DETERMINER}|new|upcoming|called|named|titled|saying|about|regarding|of|for|as|and|is|it'?s|it|me)(?![\w'-]))`;
+const LEADING_COMMAND = compilePattern`^(?:[,:.-]|(?:${COMMAND_VERB}(?: me| us)?(?: up| down| in| out| off)?(?: time)?|(?:send|give)(?: me| out)?(?= .{0,20}${ENTRY_NOUN})|${REMIND_PHRASE}|${ENTRY}(?: out| set)?|${PLAN_STATEMENT}|${DETERMINER}|new|repeat|recurring|upcoming|called|named|titled|saying|about|regarding|of|for|as|and|is|it'?s|it|me)(?![\w'-]))`;
 const TRAILING_COMMAND = compilePattern`(?:\b(?:and |so |can you )*(?:(?:${COMMAND_VERB}|mark|make|repeat) (?:it|this|that|(?:${DETERMINER} )?${ENTRY})(?: (?:down|up|in|for (?:it|that|this)))?|remind (?:me|us)(?: (?:of|about) (?:it|that|this))?|and repeat|as an? ${ENTRY}|reminder)|(?<=\n )${COMMAND_VERB})$`;
+/** Whatever few words lead up to "remind me to" or "a reminder for". */
+const REMINDER_PREAMBLE =
+  /^(?:\S+ ){1,3}?(?=(?:remind (?:me|us)|an? reminder)\s+(?:to|about|of|for|that) (?!it|this|that)\w)/i;
 const INVITATION =
   /^send (?:out )?an? (?:calendar |meeting )?(?:invite|invitation|request)(?: out)? to ([^\n]+?)(?: for (\w[^\n]*?))?(?=(?: for)? ?\n|$)/i;
 const DANGLING_WORD =
@@ -29,7 +32,11 @@ const PLACEHOLDER_WORD = compilePattern`^(?:${ENTRY_NOUN}|${CALENDAR_NOUN}|date|
 
 /** Removes "set a reminder to". What follows "to" is the title, even if it begins with "book". */
 function removeCommand(text: string): string {
-  const rest = stripRepeatedly(text, LEADING_COMMAND, TRAILING_COMMAND);
+  const rest = stripRepeatedly(
+    text.replace(REMINDER_PREAMBLE, ''),
+    LEADING_COMMAND,
+    TRAILING_COMMAND,
+  );
   const task = /^to\s+(.*)/is.exec(rest)?.[1];
   if (task === undefined) return rest;
   return STARTS_WITH_REMINDER.test(task) ? removeCommand(task) : task;
@@ -44,7 +51,7 @@ function joinTitle(text: string): string {
     .replace(/^wake (?:me|us)(?: up)?/i, 'wake up');
   return listKeywords(title).every((word) => PLACEHOLDER_WORD.test(word))
     ? ''
-    : capitalizeText(title);
+    : capitalizeText(title.replace(/^(?=with )/i, 'meeting '));
 }
 
 /** Reads an event's title, place, category and members from a sentence without its time phrases. */

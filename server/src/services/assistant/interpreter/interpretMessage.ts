@@ -18,6 +18,6 @@ export function interpretMessage(
 ): Interpretation {
   const commands = parseClauses(message, context);
   if (commands[0]?.intent === 'note') return { commands };
-  const followUp = parseFollowUp(message, topics, commands.length > 0, context);
+  const followUp = parseFollowUp(message, topics, commands, context);
   return followUp ? { commands: [followUp.command], continuedTopic: followUp.topic } : { commands };
 }

@@ -16,17 +16,18 @@ const SINGLE_PRODUCT = compilePattern`^(?:${COMPOUND_PRODUCT}|\S*[^s] (?!paper)$
 const PREPOSITION = /^(?:of|for|with|without|from|in|to|at|on)$/i;
 const STARTS_WITH_TASK = compilePattern`^${TASK_VERB}\b`;
 const CONJOINED = compileGlobalPattern`\b${CONJOINED_PRODUCT.replaceAll(' and ', ' (?:and|&) ')}`;
+const RECIPIENTS = /\bfor (?:\p{Lu}\S* and \p{Lu}|(?:m[ou]m|grandma) and (?:dad|grandpa))/gu;
 const EXCLUSION = /,? (?:but not|but no|and not|except|instead of|not) .*/i;
 const CORRECTED_ITEM =
   /(?<=^|, | and )(?:(?! and )[^,])+,? (?:no,? wait|(?:sorry,? )?i mean|no,? actually|scratch that),? /i;
 const ITEM_SEPARATOR = /[;\n]|,(?!\d{3})| (?:and|&|\+|plus|as well as) /i;
 const TASK_SEPARATOR = compilePattern`[,;\n]| (?:and|&|then)(?: then| also| to)? (?=${TASK_VERB}\b)`;
 const LEADING_WORD =
-  /^(?:[:,.-]|(?:and|also|some|more|an?(?! (?:few|couple|dozen|lot))|the|another|like) )/i;
+  /^(?:[:,.-]|(?:and|also|some|more|an?(?! (?:few|couple|dozen|lot))|the|another|like|item) )/i;
 const TRAILING_WORD =
   /(?:[:,.-]| (?:too|as well|also|again|and|on (?:the|your|my) way home|(?:from|at) the (?:grocery )?(?:store|shops?|supermarket)))$/i;
 const LEADING_BUY_VERB = compilePattern`^${BUY_VERB} `;
-const PLACEHOLDER_WORD = /^(?:items?|entry|following|few)$/;
+const PLACEHOLDER_WORD = /^(?:items?|entry|following|few|sometime|more)$/;
 /** Keeps the words of a conjoined product together until the text has been divided. */
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -74,6 +75,7 @@ export function splitItems(text: string, isShopping: boolean): string[] {
     ? enumeration.split(TASK_SEPARATOR)
     : enumeration
         .replace(CONJOINED, (name) => name.replaceAll(' ', NO_BREAK_SPACE))
+        .replace(RECIPIENTS, (names) => names.replace(' and ', `${NO_BREAK_SPACE}and `))
         .split(ITEM_SEPARATOR)
         .flatMap((part) =>
           enumeration.includes(',') ? part : splitUnpunctuatedItems(trimItem(part)),

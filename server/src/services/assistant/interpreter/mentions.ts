@@ -8,7 +8,7 @@ import { compilePattern } from '../vocabulary/terms';
 import { extractMatch, listWords, removeAccents, type Extraction } from './text';
 
 const LIST_PREPOSITION = '(?:on ?to|to|on|into|in|from|off(?: of)?|under)';
-const UNKNOWN_LIST = compilePattern`\b(?:${LIST_PREPOSITION} (?:${DETERMINER} )?(?<name>(?:(?!to |on )[\w'-]+ ){0,2})|${DETERMINER} )list\b(?<subject> (?:of|called|named) .*)?`;
+const UNKNOWN_LIST = compilePattern`\b(?:${LIST_PREPOSITION} (?:${DETERMINER} )?(?<name>(?:(?!to |on )[\w'-]+ ){0,2})|${DETERMINER} |(?<=^(?:check|read|show|open|update) ))list\b(?<subject> (?:of|called|named) .*)?`;
 const CATEGORY_HINTS = Object.entries(CATEGORY_KEYWORDS).map(([names, keywords]) => ({
   namePattern: compilePattern`\b(?:${names})\b`,
   keywordPattern: compilePattern`\b${keywords}\b`,

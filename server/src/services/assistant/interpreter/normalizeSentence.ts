@@ -27,13 +27,13 @@ const REWRITE_RULES: RewriteRule[] = [
     compileGlobalPattern`\b(?:${spellings})(?=s?\b)`,
     word,
   ]),
-  [/^\+ ?/, 'add '],
+  [/^\+ ?|\b(?:(?:how|what) about|would you mind) (?:adding|putting) /i, 'add '],
   [/\b(?:can|could|may) i (?:get|have) /i, 'give me '],
   [/\b(?:can|could) we get /i, 'get '],
   [/ +/g, ' '],
 ];
 
-const LEADING_FILLER = compilePattern`^(?:[,.!:-]|(?:${OPENER}|${WAKE_NAME})[,.!:]? |${WISH} (?=(?:${ADD_VERB}|${SCHEDULE_VERB}|${MOVE_VERB}|${DELETE_VERB}|know|see (?:my|the|what|if)|hear)\b))`;
+const LEADING_FILLER = compilePattern`^(?:[,.!:-]|(?:${OPENER}|${WAKE_NAME})[,.!:]? |${WISH} (?=(?:${ADD_VERB}|${SCHEDULE_VERB}|${MOVE_VERB}|${DELETE_VERB}|make|start|know|see (?:my|the|what|if)|hear)\b))`;
 const TRAILING_FILLER = compilePattern`(?:[,.!?;]|(?<!\bno) ${CLOSER}|(?<!\b(?:with|for|and|at|to|call|up)) ${WAKE_NAME})$`;
 const QUESTION_CONTRACTION = /\b(what|when|where|who|how)'?s\b/gi;
 

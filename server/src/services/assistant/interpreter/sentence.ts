@@ -43,22 +43,31 @@ export interface FollowUp extends Sentence {
   missingPart?: MissingPart;
 }
 
-const QUESTION = compilePattern`^[\s,]*${QUESTION_OPENER}\b`;
+const QUESTION = compilePattern`^${QUESTION_OPENER}\b`;
+const QUESTION_AFTER_TIME = compilePattern`^[\s,]+(?=wh|any|do )${QUESTION_OPENER}\b`;
+const CONDITIONAL_REMINDER = /^when .* remind (?:me|us) to /i;
 const LOOKUP = compilePattern`^${LOOKUP_VERB}\b(?! (?:me )?an? (?:remind|alert|notif))`;
 const FOREIGN_TOPIC_PATTERN = compilePattern`\b${FOREIGN_TOPIC}\b`;
+const PLURAL_SUBJECT =
+  /\b(?:schedule|agenda|events|meetings|appointments|reminders|calendar (?:for|at|between))\b/i;
 const REQUEST = compilePattern`^(?:${QUESTION_OPENER}|${ADD_VERB}|${SCHEDULE_VERB}|${REMIND_PHRASE}|${DELETE_VERB}|${CHECK_VERB} off|move|reschedule|assign|(?:i|we) (?:also )?need|we(?:'re| are) out of)\b`;
 
 export function analyzeSentence(text: string, context: SentenceContext): Sentence {
   const { value: schedule, remainder } = extractSchedule(text, context);
   const isQuestion =
-    QUESTION.test(text) || (QUESTION.test(remainder) && /^[\s,]*(?:wh|any|do )/i.test(remainder));
+    (QUESTION.test(text) || QUESTION_AFTER_TIME.test(remainder)) &&
+    !CONDITIONAL_REMINDER.test(text);
   return {
     text,
     schedule,
     remainder,
     isDated: Boolean(schedule.date ?? schedule.startTime ?? schedule.repeat ?? schedule.isPeriod),
     isQuestion,
-    isLookup: isQuestion || LOOKUP.test(text),
+    // "Review meeting Thursday at 2" states a time, so it asks for none.
+    isLookup:
+      isQuestion ||
+      (LOOKUP.test(text) &&
+        !((schedule.startTime ?? schedule.repeat) && !PLURAL_SUBJECT.test(text))),
     hasForeignTopic: FOREIGN_TOPIC_PATTERN.test(text),
   };
 }

@@ -13,7 +13,7 @@ import {
   selectMatches,
 } from './findOccurrences';
 import { giveAnswer } from './outcome';
-import { describeStart, formatCount, formatInstant, formatLines, joinTexts } from './wording';
+import { describeStart, formatCount, formatLines, joinTexts } from './wording';
 
 function formatAgenda(
   heading: string,
@@ -23,14 +23,16 @@ function formatAgenda(
 ) {
   const lines = occurrences.map(({ event, time, firstDate }) => {
     const date = showsDates ? `${context.formatDate(firstDate, 'short')}: ` : '';
-    return `${date}${event.title}, ${time.allDay ? 'all day' : formatInstant(time.start, context)}`;
+    return `${date}${event.title}, ${time.allDay ? 'all day' : context.formatInstant(time.start, context.timeZone)}`;
   });
   return formatLines(heading, lines);
 }
 
 function describeOccurrence({ event, time }: Occurrence, context: ReplyContext): string {
   const end =
-    time.allDay || time.start === time.end ? '' : `, until ${formatInstant(time.end, context)}`;
+    time.allDay || time.start === time.end
+      ? ''
+      : `, until ${context.formatInstant(time.end, context.timeZone)}`;
   const place = event.location ? `, at ${event.location.text}` : '';
   return `${event.title} is ${describeStart(time, context)}${end}${place}.`;
 }

@@ -1,7 +1,6 @@
 import { formatFullDate } from '@alcove/shared/assistant/cardContent';
 import { countDaysBetween, type DateRange, type LocalDate } from '@alcove/shared/calendar/dates';
 import { getCoveredDates } from '@alcove/shared/calendar/eventTimes';
-import { toLocalDateTime } from '@alcove/shared/calendar/timeZones';
 import type { EventTime } from '@alcove/shared/contract/events';
 import type { ReplyContext } from '../context';
 
@@ -39,16 +38,9 @@ export function describeDates({ firstDate, lastDate }: DateRange, context: Reply
   return `from ${formatFullDate(firstDate, context)} to ${formatFullDate(lastDate, context)}`;
 }
 
-export function formatInstant(
-  instant: string,
-  { formatShortTime, timeZone }: ReplyContext,
-): string {
-  return formatShortTime(toLocalDateTime(Date.parse(instant), timeZone).minutes);
-}
-
 /** Writes "tomorrow at 3 PM". */
 export function describeStart(time: EventTime, context: ReplyContext): string {
   const dates = getCoveredDates(time, context.timeZone);
   if (time.allDay) return describeDates(dates, context);
-  return `${describeDate(dates.firstDate, context)} at ${formatInstant(time.start, context)}`;
+  return `${describeDate(dates.firstDate, context)} at ${context.formatInstant(time.start, context.timeZone)}`;
 }

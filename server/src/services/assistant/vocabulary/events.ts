@@ -37,13 +37,13 @@ export const CALENDAR_NOUN = defineTerms(
 
 /** Nouns for a calendar entry that cannot serve as its title. */
 export const ENTRY_NOUN = defineTerms(`
-  events?, entry, entries, invites?(?! (?!out|to|for)\\w), invitations?, reminders?, alerts?, notifications?`);
+  events?, entry, entries, invites?(?! (?!out|to|for)\\w), invitations?, reminders?, alerts?, notifications?, warning`);
 
 export const AGENDA_PHRASE = defineTerms(`
   scheduled, planned, plans?, booked, going on, happening, coming up, upcoming, lined up, on for, up to, reminded,
   what (?:else )?is (?:on|up|next)(?= *(?:\\n|$)), anything(?: on)?(?= *(?:\\n|$)), (?:my|our) (?:day|week|month|morning|afternoon|evening),
   look(?:s|ing)?(?: like)?(?= *(?:\\n|$)), (?:i|we) (?:\\w+ )?(?:to )?(?:be|do|doing|go|going|seeing)(?: anywhere| anything| somewhere)?(?= *(?:\\n|$)),
-  (?:have|got)(?: anything| something| much)?(?: on| to do)?(?= *(?:\\n|$))`);
+  (?:have|got)(?: anything| something| much)?(?: on| to do)?(?: next| later| left| now)?(?= *(?:\\n|$))`);
 
 export const AVAILABILITY_WORD = defineTerms(
   'free, busy, available, availability, have time, conflicts?, booked up',

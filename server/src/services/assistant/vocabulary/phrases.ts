@@ -6,7 +6,7 @@ export const HESITATION = defineTerms('u+m+, u+h+m?, erm?(?= [^v]), hm+, (?<!do 
 /** Words before a request that add nothing to it. */
 export const OPENER = defineTerms(`
   hey, hi, hello, ok, okay, so, oh, well(?![ -](?:child|visit|check|baby)), alright, yeah, also, and,
-  then, now, just, like, quick(?:ly| question), kindly, maybe, btw, fyi, go ahead and,
+  then, now, just, like, quick(?:ly| question), kindly, maybe, btw, fyi, i think, looks like, go ahead and,
   (?:can|could|will|would) (?:you|u|ya)(?: mind)?, i (?:need|want|would like) you to, i'?d like you to,
   help me(?: to)?, be sure to, do me a favou?r and, is it possible to, i was wondering if you could`);
 
@@ -22,7 +22,7 @@ export const CLOSER = defineTerms(
 export const ADD_VERB = defineTerms(`
   add, put, include, insert, append, stick, throw, pop, toss, write, jot, note, enter, place, save`);
 export const SCHEDULE_VERB = defineTerms(`
-  schedule, book(?! club| fair| report| group| sale| signing| swap| launch), set ?up, set, create, make(?= an? | new| appointment| reminder),
+  schedule, book(?! club| fair| report| group| sale| signing| swap| launch), set ?up, set, create, make(?= an? | me an? | new| appointment| reminder),
   plan, arrange, reserve, fix(?= an? (?:meeting|appointment)), organi[sz]e, pencil, block(?! party), mark(?= (?:it|this|that|the|my|down|next|on|in|as|off)\\b|\\s*(?:\\n|$))`);
 export const MOVE_VERB = defineTerms(
   'move, reschedule, postpone, push, shift, bump, delay, change, switch, bring',

@@ -23,6 +23,8 @@ const CHEESE = defineTerms('brie, cheddar, feta, mozzarella, parmesan, ricotta')
 const PANTRY = defineTerms(`
   applesauce, bagel, baguette, beer, biscuit, bread, bun, butter, cake, candy, cereal, cheerio, cheese, chip,
   chocolate, cocoa, coffee, coke, cookie, couscous, cracker, cream, creamer, crisp, croissant, donut, flour,
+  gatorade, goldfish, pepsi, sprite, kombucha, cider, vodka, whiske?y, gin, rum, champagne, sriracha, relish,
+  marinara, tahini, cornstarch, nutmeg, turmeric, dill, edamame, jello, pudding, lasagn[ae], lunchmeat,
   granola, guacamole, gum, honey, hummus, ice, jam, jelly, juice, ketchup, lemonade, macaroni, margarine,
   marshmallow, mayo, mayonnaise, milk, muffin, mustard, noodle, nutella, oat, oatmeal, oil, pancake, pasta,
   pesto, pie, pita, pizza, popcorn, popsicle, pretzel, quinoa, ramen, rice, salsa, salt, seltzer, snack, soda, soup,
@@ -32,7 +34,7 @@ const HOUSEHOLD_SUPPLY = defineTerms(`
   advil, aspirin, band-?aid, bandage, batter(?:y|ie), bleach, (?:light)?bulb, candle, charcoal, conditioner,
   deodorant, detergent, diaper, envelope, floss, flower, foil, formula, glue, ibuprofen, kleenex, litter,
   lotion, mouthwash, napkin, napp(?:y|ie), razor, sanitizer, shampoo, soap, sponge, stamp, sunscreen, tampon,
-  tape, tissue, toothbrush, toothpaste, towel, tylenol, vitamin, wipe`);
+  tape, moisturi[sz]er, hairspray, chapstick, windex, lysol, motrin, propane, tissue, toothbrush, toothpaste, towel, tylenol, vitamin, wipe`);
 
 /** Completes whichever product precedes it: "tomato sauce", "chicken thighs". */
 export const PRODUCT_SUFFIX = defineTerms(`

@@ -9,6 +9,7 @@ import { NUMBER, parseNumber } from '../numbers';
 import type { FollowUp, IntentParser } from '../sentence';
 import { capitalizeText, extractMatch, GAP, listKeywords, stripRepeatedly } from '../text';
 import { extractSchedule } from '../time/extractSchedule';
+import { rewriteSpokenTimes } from '../time/spokenTimes';
 import { parseWeekdaySet, WEEKDAY_SET } from '../time/weekdays';
 
 const POINTS = compilePattern`\b(?:(?:for|worth|(?:and )?(?:gets?|earns?)|at|with) )?(?:(${NUMBER}|a(?= )|no)[ -]?(?:points?|pts?|stars?)(?: each(?: time)?| a day)?|points?:? (${NUMBER}))\b`;
@@ -21,7 +22,7 @@ const CHORE_MENTION = compileGlobalPattern`\b(?:(?:as|on|to) )?(?:${DETERMINER} 
 const LEADING_COMMAND =
   /^(?:add|assign|give|create|new|have|let|get(?= +\n)|schedule|set up|set(?= +\n)|make(?= +\n| \w+ing| (?:the )?(?:dishes|laundry))|put(?! away| out)(?=[^]*\b(?:on|down)\b))\b/i;
 const LEADING_WORD =
-  /^(?:[,:;.)=-]|(?:is|are|to|for|of|on|and|me|i|should|must|will|can|has|have|needs?|gets|down|called|it'?s)\b)/i;
+  /^(?:[,:;.)=-]|(?:is|are|to|for|of|on|and|me|i|should|must|will|can|has|have|needs?|want|gets|down|called|it'?s)\b)/i;
 const TRAILING_WORD =
   /(?:[,:;.(=-]|(?:^| )(?:assign(?:ed)?(?: it)?|is|are|to|for|on|and|as|an?|the|me|my|worth|duty))$/i;
 const THIRD_PERSON_VERB = compilePattern`^(?:(${CHORE_VERB})e?s|(tid|empt|dr)ies)\b`;
@@ -39,7 +40,7 @@ function joinTitle(text: string): string {
 
 function parseChoreParts(text: string, context: SentenceContext) {
   const points = extractMatch(text, POINTS);
-  const days = extractMatch(points.remainder, DAYS);
+  const days = extractMatch(rewriteSpokenTimes(points.remainder), DAYS);
   const {
     value: { date },
     remainder,

@@ -17,7 +17,9 @@ import { analyzeSentence, type FollowUp, type IntentParser, type Sentence } from
 import { capitalizeText, listKeywords } from '../text';
 import { hasUnsupportedRepeat } from '../time/repeats';
 
-const REMINDER = compilePattern`^${REMIND_PHRASE}\b|\bremind (?:me|us)\b|^wake (?:me|us)\b|^schedule\b`;
+const REMINDER = compilePattern`^${REMIND_PHRASE}\b|\bremind (?:me|us)\b|^wake (?:me|us)\b|^schedule\b|^(?:mark|save) (?:this|that|the) (?:date|day)`;
+const LEADING_REMINDER =
+  /^\s*(?:remind (?:me|us)|(?:(?:set|add|create|make|put|give)(?: me| up| in)?(?: an?)? )?reminder)\b/i;
 const COMMAND = compilePattern`^\s*(?:${ADD_VERB}|${SCHEDULE_VERB}|new|calendar)\b`;
 const FOREIGN_REQUEST = compilePattern`^${FOREIGN_COMMAND}\b`;
 const PLAN = compilePattern`^[\s,]*${PLAN_STATEMENT}\b`;
@@ -55,7 +57,7 @@ export const parseAddEvent: IntentParser = (sentence, context) => {
 
 /** A dated reminder is an event, even when it speaks of a list, a chore or a cancellation. */
 export const parseDatedReminder: IntentParser = (sentence, context) =>
-  sentence.isDated && /^(?:remind (?:me|us)|set (?:an? )?reminder)\b/i.test(sentence.text)
+  sentence.isDated && LEADING_REMINDER.test(sentence.remainder)
     ? parseAddEvent(sentence, context)
     : undefined;
 

@@ -19,7 +19,7 @@ const NEED = `(?:${SUBJECT}(?:need|could use)|\\w+ needs)`;
 const TASK_INTRODUCTION = `(?:${REMIND_PHRASE}|(?:set|add|create|make) (?:an? )?(?:${REMINDER_NOUN}|note|task)|reminder|${SUBJECT}(?:need|have|got))`;
 
 const ADDITION = compilePattern`^${ADD_VERB}\b`;
-const SHORTAGE_REPORT = compilePattern`^${SHORTAGE} (.+)|^(.+) (?:is|are) (?:running (?:low|out)|(?:almost |all )gone)$`;
+const SHORTAGE_REPORT = compilePattern`^${SHORTAGE} (.+)|^(.+) (?:is|are) (?:running (?:low|out)|(?:almost |all )gone)$|^(?:there(?:'?s| is| are) |(?:we|i) have )?no (.+) left$`;
 const NEED_REPORT = compilePattern`^(?:${NEED}|(?:don'?t|do not) forget) (?!to )(.+)`;
 const TASK_REQUEST = compilePattern`^(?:${TASK_INTRODUCTION}(?: (?:when|if|for me)\b.*?)? to|(?:note to self|(?:new|add(?: a)?) (?:task|to-do))[:,]?) (.+)`;
 const PURCHASE = compilePattern`^${BUY_VERB} `;
@@ -63,7 +63,7 @@ function parseImpliedList(
   context: SentenceContext,
 ) {
   const shortage = SHORTAGE_REPORT.exec(remainder.replace(/\s*\n\s*$/, ''));
-  const neededText = shortage?.[1] ?? shortage?.[2] ?? NEED_REPORT.exec(remainder)?.[1];
+  const neededText = shortage?.slice(1).find(Boolean) ?? NEED_REPORT.exec(remainder)?.[1];
   const isSupply =
     neededText &&
     (mentionsProduct(neededText) ||

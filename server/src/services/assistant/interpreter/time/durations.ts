@@ -7,7 +7,7 @@ const COUNT = `(?:${NUMBER}|a couple(?: of)?|an?(?= ))`;
 const HALF = '(?: and a half)?';
 const MINUTES = `${COUNT}[ -]?(?:minutes?|mins?)`;
 
-export const CLOCK_DURATION = `(?:(?:a )?half(?: an)?[ -]hour|${COUNT}${HALF}[ -]?(?:hours?|hrs?|h)${HALF}(?: (?:and )?${MINUTES})?|${MINUTES})`;
+export const CLOCK_DURATION = `(?:(?:a )?half(?: an)?[ -]hour|${COUNT}${HALF}[ -]?(?:hours?|hrs?|(?<=\\d ?)h)${HALF}(?: (?:and )?${MINUTES})?|${MINUTES})`;
 export const DURATION = `(?:${CLOCK_DURATION}|${COUNT}[ -](?:days?|weeks?))`;
 
 const UNIT_MINUTES: Record<string, number> = {

@@ -17,6 +17,7 @@ import { extractDates } from './dates';
 import { CLOCK_DURATION, DURATION, extractDuration, parseDurationMinutes } from './durations';
 import { extractRepeat } from './repeats';
 import { rewriteSpokenTimes } from './spokenTimes';
+import { joinConsecutiveWeekdays } from './weekdays';
 
 /** Reads one kind of time phrase from `text`. `schedule` holds what the earlier stages found. */
 type Stage = (text: string, schedule: Schedule, context: SentenceContext) => Extraction<Schedule>;
@@ -81,9 +82,7 @@ const readDayPart: Stage = (text) => {
 };
 
 const readRepeat: Stage = (text, { startTime }, context) => {
-  const rangeText = startTime
-    ? text
-    : text.replace(/(?<!every )\b(sat(?:urday)?) (?:and|&) (sun(?:day)?)\b/i, '$1 to $2');
+  const rangeText = startTime ? text : joinConsecutiveWeekdays(text);
   const { value: repeat, remainder } = extractRepeat(rangeText, context.today);
   if (!repeat) return { value: {}, remainder };
 

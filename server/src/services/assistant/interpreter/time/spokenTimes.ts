@@ -48,6 +48,13 @@ const REWRITE_RULES: RewriteRule[] = [
     compileGlobalPattern`\b(${MONTH} \d\d?(?:th)?) ${RANGE_WORD} (?:the )?(${ORDINAL}|\d\d?$)\b(?! ${MONTH})`,
     (_, start, endDay) => `${start} to ${parseNumber(endDay)}th`,
   ],
+  [/(\d\/\d\d?)-(?=\d\d?\/)| thru /gi, '$1 to '],
+  [
+    compileGlobalPattern`\bevery (${ORDINAL})(?: day)? of (?:the |each )?month`,
+    'on the $1 of every month',
+  ],
+  [/\bm[ ,/]+w[ ,/]+f\b|\bmwf\b/gi, 'Mondays, Wednesdays and Fridays'],
+  [/\btu?[ ,/&]+th\b/gi, 'Tuesdays and Thursdays'],
 
   // Clock times: "noon", "half past four", "quarter to six", "nine thirty", "930am".
   [/\b(?:(?:12|twelve) )?(?:noon|midday)\b/gi, '12pm'],

@@ -5,7 +5,6 @@ import { RANGE_WORD, WEEKDAY, WEEKDAY_SPELLINGS } from '../../vocabulary/time';
 const WEEKDAY_GROUPS = Object.entries({
   'week ?days?|week ?nights?|school (?:days?|nights?|mornings?)|work ?days?|m-f': [1, 2, 3, 4, 5],
   'weekends?': [6, 7],
-  'mwf|m/w/f': [1, 3, 5],
   '(?:every|each) (?:single )?(?:day(?: of the week)?|morning|afternoon|evening|night)|daily|nightly':
     [1, 2, 3, 4, 5, 6, 7],
 }).map(([terms, weekdays]) => ({ terms, pattern: compilePattern`^(?:${terms})$`, weekdays }));
@@ -19,6 +18,7 @@ const EXCEPTION = ',? (?:except|but not|but|apart from|other than)(?: on| for)? 
 export const WEEKDAY_SET = `${TERM_LIST}(?:${EXCEPTION}${TERM_LIST})?`;
 
 const WEEKDAY_PATTERNS = WEEKDAY_SPELLINGS.map((spellings) => compilePattern`^${spellings}`);
+const WEEKDAY_PAIR = compilePattern`(?<!every |other |${WEEKDAY},? )\b(${WEEKDAY}) (?:and|&) (${WEEKDAY})\b`;
 const EVERY_TERM = compileGlobalPattern`\b${TERM}`;
 const SPAN_SEPARATOR_PATTERN = compilePattern`${SPAN_SEPARATOR}`;
 const EXCEPTION_PATTERN = compilePattern`${EXCEPTION}`;
@@ -26,6 +26,13 @@ const EXCEPTION_PATTERN = compilePattern`${EXCEPTION}`;
 /** Returns 1 for Monday through 7 for Sunday. */
 export function parseWeekday(name: string): number {
   return WEEKDAY_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1;
+}
+
+/** Rewrites "Saturday and Sunday" as "Saturday to Sunday". */
+export function joinConsecutiveWeekdays(text: string): string {
+  return text.replace(WEEKDAY_PAIR, (pair, first: string, second: string) =>
+    expandTerm(`${first}-${second}`).length === 2 ? `${first} to ${second}` : pair,
+  );
 }
 
 function expandTerm(term: string): number[] {
