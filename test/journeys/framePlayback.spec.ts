@@ -1,11 +1,13 @@
 import { generateClip } from '@alcove/dev/media/generateClip';
 import { sendVideo } from '@alcove/dev/media/sendVideo';
 import { publishMessage } from '@alcove/server/services/live/publish';
+import { pairDeviceEndpoint } from '@alcove/shared/contract/devices';
 import { sendPlaybackCommandEndpoint } from '@alcove/shared/contract/playback';
 import { expectNoSeriousViolations } from '../support/accessibility';
 import { test as base, expect } from '../support/fixtures';
 import { openDeviceTab, pressButton } from '../support/phone';
-import { expectVideoToAdvance, readPositionSec } from '../support/videos';
+import { expectVideoToAdvance, generateNineMegabyteClip, readPositionSec } from '../support/videos';
+import { chooseWallType, readPairingCode } from '../support/wall';
 
 const longClip = await generateClip({ durationSec: 60, size: '160x90', frameRate: 5 });
 
@@ -199,4 +201,24 @@ test('a removed frame erases its cached media', async ({ owner, frame: { wall, d
   await owner.submitChanges([{ resource: 'device', id: deviceId, action: 'delete' }]);
   await expect(wall.getByLabel('Pairing code')).toBeVisible();
   expect(await listDatabases()).not.toContain('alcove-wall-media');
+});
+
+test('a video that does not fit in the cache is streamed', async ({ server, owner, openPage }) => {
+  const wall = await openPage(`${server.url}/health`, { serviceWorkers: 'block' });
+  // Chromium reads the quota when a page first uses its storage.
+  const session = await wall.context().newCDPSession(wall);
+  await session.send('Storage.overrideQuotaForOrigin', {
+    origin: server.url,
+    quotaSize: 3_000_000,
+  });
+  await wall.goto(`${server.url}/wall/`);
+  await chooseWallType(wall, 'frame');
+  const body = { code: await readPairingCode(wall) };
+  const { id: deviceId } = await owner.api.call(pairDeviceEndpoint, { body });
+
+  const { id } = await sendVideo(owner, deviceId, await generateNineMegabyteClip());
+  await expect
+    .poll(async () => (await owner.pullRecords()).get('video', id).delivery)
+    .toBe('streamed');
+  await expectVideoToAdvance(wall.getByLabel('Slideshow video'));
 });

@@ -5,7 +5,7 @@ import { UPLOAD_PART_BYTES } from '@alcove/shared/contract/media';
 import { expectNoSeriousViolations } from '../support/accessibility';
 import { test as base, expect } from '../support/fixtures';
 import { enableSwitches, openDeviceTab, pressButton } from '../support/phone';
-import { expectVideoToAdvance, pickVideos } from '../support/videos';
+import { expectVideoToAdvance, generateNineMegabyteClip, pickVideos } from '../support/videos';
 
 const WAITING_FOR_FRAME = 'Reaches the frame when it’s back online';
 
@@ -61,9 +61,7 @@ test('an upload whose connection is cut resumes after an app restart', async ({
   frame,
   openVideosTab,
 }) => {
-  const threePartClip = await generateClip({
-    outputArguments: `${H264_ARGUMENTS} -b:v 36M -maxrate 36M -bufsize 4M -nal-hrd cbr`,
-  });
+  const threePartClip = await generateNineMegabyteClip();
   const phone = await openVideosTab(owner);
   const deliveredOffsets: number[] = [];
   let isConnectionCut = true;

@@ -1,5 +1,12 @@
+import { generateClip, H264_ARGUMENTS } from '@alcove/dev/media/generateClip';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { pressButton } from './phone';
+
+/** A constant bit rate pads the clip. */
+export function generateNineMegabyteClip(): Promise<Blob> {
+  const outputArguments = `${H264_ARGUMENTS} -b:v 36M -maxrate 36M -bufsize 4M -nal-hrd cbr`;
+  return generateClip({ outputArguments });
+}
 
 /** Picks `clipsByName` in the phone's gallery. */
 export async function pickVideos(phone: Page, clipsByName: Record<string, Blob>): Promise<void> {

@@ -1,3 +1,5 @@
+import type { ImageProps } from 'expo-image';
+
 export interface PartRequest {
   url: string;
   headers: Record<string, string>;
@@ -14,6 +16,8 @@ export interface UploadFiles {
   add(uploadId: string, uri: string): Promise<void>;
   /** Returns an address that an image component can show. */
   getUri(uploadId: string): Promise<string>;
+  /** Returns the first frame of a video, and rejects when the phone cannot decode it. */
+  createThumbnail(uploadId: string): Promise<ImageProps['source']>;
   /**
    * Posts a range of the file as multipart, without loading the rest of it. Resolves to null when
    * no response arrives, and rejects when the file cannot be read.

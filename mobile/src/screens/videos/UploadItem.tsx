@@ -7,6 +7,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { describeFailure } from '../../uploads/describeFailure';
 import type { Upload } from '../../uploads/upload';
 import { useUploadQueue } from '../../uploads/UploadProvider';
+import { LocalPoster } from './LocalPoster';
 import { VideoCard, type CardState } from './VideoCard';
 
 function useUploadState({ status, progress, failure }: Upload): CardState {
@@ -35,6 +36,7 @@ export function UploadItem({ upload }: { upload: Upload }) {
       detail={t('megabytes', { megabytes: Math.ceil((10 * sizeBytes) / MEGABYTE) / 10 })}
       durationSec={durationSec}
       state={state}
+      poster={<LocalPoster mediaId={id} isQueued />}
       removal={{ icon: 'close', label: t('cancelUpload', { name }), onPress: cancel }}
     >
       {failure ? (

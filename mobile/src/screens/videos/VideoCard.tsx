@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { MediaImage } from '../../components/MediaImage';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, sizes, spacing, typography, type ColorName } from '../../theme';
@@ -20,7 +19,9 @@ interface VideoCardProps {
   detail: string;
   state: CardState;
   durationSec: number | null;
-  poster?: { path: string; onPress: () => void };
+  /** An image that fills the thumbnail. */
+  poster: ReactNode;
+  onPreview?: () => void;
   removal: { icon: IconName; label: string; onPress: () => void };
   /** A progress bar, or the card's main action. */
   children?: ReactNode;
@@ -33,6 +34,7 @@ export function VideoCard({
   state,
   durationSec,
   poster,
+  onPreview,
   removal,
   children,
 }: VideoCardProps) {
@@ -42,18 +44,20 @@ export function VideoCard({
       <View style={styles.summary}>
         <View style={styles.thumbnail}>
           <Icon name="film-outline" color="secondary" size={sizes.largeIcon} />
-          {poster && (
+          {onPreview ? (
             <Touchable
               aria-label={t('preview')}
-              onPress={poster.onPress}
+              onPress={onPreview}
               style={StyleSheet.absoluteFill}
             >
-              <MediaImage path={poster.path} style={StyleSheet.absoluteFill} />
+              {poster}
             </Touchable>
+          ) : (
+            poster
           )}
           {durationSec !== null && (
             <View style={styles.duration}>
-              {poster && <Icon name="play" size={typography.blockDetail.fontSize} />}
+              {onPreview && <Icon name="play" size={typography.blockDetail.fontSize} />}
               <Text variant="blockTitle" scaling="fixed">
                 {formatDuration(durationSec)}
               </Text>

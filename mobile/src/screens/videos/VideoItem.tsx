@@ -11,13 +11,16 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { showError } from '../../api/showError';
 import { Button } from '../../components/Button';
+import { MediaImage } from '../../components/MediaImage';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
 import { formatDate, formatTime } from '../../locales/formatting';
 import { openPaywall } from '../../navigation/navigationRef';
 import { describeFailure } from '../../uploads/describeFailure';
+import { LocalPoster } from './LocalPoster';
 import { VideoCard, type CardState } from './VideoCard';
 import { getVideoStage } from './videoRules';
 
@@ -102,7 +105,14 @@ export function VideoItem({ video, device, isPlaying }: VideoItemProps) {
       detail={dateLabel}
       durationSec={video.durationSec}
       state={state}
-      poster={status === 'ready' ? { path: video.posterUrl, onPress: openPreview } : undefined}
+      poster={
+        status === 'ready' ? (
+          <MediaImage path={video.posterUrl} style={StyleSheet.absoluteFill} />
+        ) : (
+          <LocalPoster mediaId={video.mediaId} />
+        )
+      }
+      onPreview={status === 'ready' ? openPreview : undefined}
       removal={{
         icon: 'trash-outline',
         label: t('deleteVideo'),

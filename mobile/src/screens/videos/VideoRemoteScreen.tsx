@@ -15,6 +15,8 @@ import { colors, radii, sizes, spacing } from '../../theme';
 import { useRemote } from './playbackHooks';
 import { SeekBar } from './SeekBar';
 
+/** The poster yields its space, so that the controls stay in view on a small phone. */
+const POSTER_HEIGHTS = { minHeight: 96, maxHeight: 300 };
 const MAIN_BUTTON = { size: 80, iconSize: 36 };
 
 interface RemoteProps {
@@ -103,7 +105,8 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   poster: {
     width: '100%',
-    aspectRatio: 4 / 3,
+    flexGrow: 1,
+    ...POSTER_HEIGHTS,
     borderRadius: radii.lg,
     backgroundColor: colors.card,
   },

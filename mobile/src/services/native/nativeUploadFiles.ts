@@ -1,10 +1,20 @@
 import { UPLOAD_FIELD_NAME } from '@alcove/shared/contract/media';
-import { File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { createVideoPlayer } from 'expo-video';
 import type { UploadFiles } from '../uploadFiles';
 
+const THUMBNAIL_WIDTH = 480;
+
 /** Resolved on each use, because iOS moves the documents directory when the app is updated. */
+function getUploadDirectory(uploadId: string): Directory {
+  return new Directory(Paths.document, 'uploads', uploadId);
+}
+
+/** The file keeps its own name, because iOS opens a video by its extension. */
 function getUploadFile(uploadId: string): File {
-  return new File(Paths.document, 'uploads', uploadId);
+  const [file] = getUploadDirectory(uploadId).list();
+  if (!(file instanceof File)) throw new Error(`upload ${uploadId} has no stored file`);
+  return file;
 }
 
 /** `File.slice` would load the whole file. */
@@ -18,19 +28,35 @@ function readRange(file: File, offset: number, length: number): Uint8Array {
   }
 }
 
-function deleteFile(file: File): void {
-  if (file.exists) file.delete();
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
 }
 
 export const nativeUploadFiles: UploadFiles = {
   // The picker leaves its copy in the cache directory, which the system may empty.
   async add(uploadId, uri) {
-    const file = getUploadFile(uploadId);
-    file.parentDirectory.create({ idempotent: true });
-    await new File(uri).move(file);
+    const directory = getUploadDirectory(uploadId);
+    directory.create({ intermediates: true });
+    await new File(uri).move(directory);
   },
 
   getUri: (uploadId) => Promise.resolve(getUploadFile(uploadId).uri),
+
+  async createThumbnail(uploadId) {
+    const player = createVideoPlayer(getUploadFile(uploadId).uri);
+    try {
+      await new Promise<void>((resolve, reject) => {
+        player.addListener('statusChange', ({ status, error }) => {
+          if (status === 'readyToPlay') resolve();
+          if (error) reject(new Error(error.message));
+        });
+      });
+      const [thumbnail] = await player.generateThumbnailsAsync([0], { maxWidth: THUMBNAIL_WIDTH });
+      return thumbnail ?? null;
+    } finally {
+      player.release();
+    }
+  },
 
   async sendPart(uploadId, { url, headers, offset, length, signal, onProgress }) {
     const part = new File(Paths.cache, `${uploadId}.part`);
@@ -49,9 +75,9 @@ export const nativeUploadFiles: UploadFiles = {
       });
       return await response.catch(() => null);
     } finally {
-      deleteFile(part);
+      deleteIfExists(part);
     }
   },
 
-  remove: (uploadId) => Promise.resolve(deleteFile(getUploadFile(uploadId))),
+  remove: (uploadId) => Promise.resolve(deleteIfExists(getUploadDirectory(uploadId))),
 };

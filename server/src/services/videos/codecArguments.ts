@@ -14,7 +14,8 @@ export const HABLE_TONE_MAP_FILTER =
 /** Keyed by transfer function. HLG compresses its own highlights, so it only needs a new gamut. */
 const TONE_MAP_FILTERS: Partial<Record<string, string>> = {
   'arib-std-b67': 'colorspace=all=bt709:iall=bt2020:range=tv:format=yuv420p',
-  smpte2084: HABLE_TONE_MAP_FILTER,
+  // zscale refuses frames that leave their matrix or primaries unstated.
+  smpte2084: `setparams=colorspace=bt2020nc:color_primaries=bt2020,${HABLE_TONE_MAP_FILTER}`,
 };
 
 export const H264_ENCODER_ARGUMENTS = [

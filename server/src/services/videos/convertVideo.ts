@@ -71,7 +71,8 @@ export async function convertVideo(conversion: Conversion): Promise<{ durationSe
 
   await writePoster(conversion);
   const { durationSec = 0 } = await probeVideo(videoPath, signal);
-  if (durationSec < expectedDurationSec - DURATION_TOLERANCE_SECONDS) {
+  // A shorter output without errors is normal: a screen recording can hold its last frame for long.
+  if (stderr && durationSec < expectedDurationSec - DURATION_TOLERANCE_SECONDS) {
     throw createVideoError('video_truncated', `only ${durationSec} s of the file can be read`);
   }
   if (durationSec > expectedDurationSec + DURATION_TOLERANCE_SECONDS) {

@@ -15,18 +15,21 @@ import { changeVideoStatus, type VideoUpdate } from './videoStatus';
 
 const OUTPUT_FILE_NAMES = [VIDEO_FILE_NAME, POSTER_FILE_NAME];
 
+/** Named after the media, so that a repeated job removes what a killed process left. */
+function getWorkDirectory(mediaId: string): string {
+  return join(tmpdir(), `alcove-video-${mediaId}`);
+}
+
 async function convertUpload(
   { mediaStore }: Services,
   upload: HouseholdMedia,
   signal: AbortSignal,
 ): Promise<VideoUpdate> {
-  // Named after the media, so that a retry removes what a killed process left.
-  const directory = join(tmpdir(), `alcove-video-${upload.id}`);
+  const directory = getWorkDirectory(upload.id);
   // Without an extension, ffmpeg can only judge the source by its content.
   const sourcePath = join(directory, 'source');
   const videoPath = join(directory, VIDEO_FILE_NAME);
   const posterPath = join(directory, POSTER_FILE_NAME);
-  await rm(directory, { recursive: true, force: true });
   await mkdir(directory, { mode: 0o700 });
   try {
     await writeFile(sourcePath, readUpload(mediaStore, upload));
@@ -58,6 +61,7 @@ export async function prepareVideo(
   signals: { shutdown: AbortSignal; timeout: AbortSignal },
 ): Promise<void> {
   const { database, mediaStore } = services;
+  await rm(getWorkDirectory(mediaId), { recursive: true, force: true });
   const upload = await findMedia(database, mediaId);
   if (upload?.status === 'preparing') {
     const signal = AbortSignal.any([signals.shutdown, signals.timeout]);
