@@ -1,4 +1,4 @@
-import type { ImageProps } from 'expo-image';
+import type { VideoThumbnail } from 'expo-video';
 
 export interface PartRequest {
   url: string;
@@ -17,7 +17,7 @@ export interface UploadFiles {
   /** Returns an address that an image component can show. */
   getUri(uploadId: string): Promise<string>;
   /** Returns the first frame of a video, and rejects when the phone cannot decode it. */
-  createThumbnail(uploadId: string): Promise<ImageProps['source']>;
+  createThumbnail(uploadId: string): Promise<VideoThumbnail | string | null>;
   /**
    * Posts a range of the file as multipart, without loading the rest of it. Resolves to null when
    * no response arrives, and rejects when the file cannot be read.
