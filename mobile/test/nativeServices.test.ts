@@ -11,6 +11,7 @@ jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-secure-store');
 jest.mock('expo-speech-recognition', () => ({}));
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: () => ({ execSync: jest.fn() }) }));
+jest.mock('expo-video', () => ({}));
 
 beforeEach(() => {
   process.env.EXPO_PUBLIC_API_URL = 'https://alcove.example.com/';
