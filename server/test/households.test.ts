@@ -8,6 +8,7 @@ import {
 } from '@alcove/shared/contract/households';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { assistantMessages } from '../src/models/assistant';
 import { createInviteToken } from './support/invites';
 import { startTestServer } from './support/server';
 
@@ -90,6 +91,26 @@ test("deleting a member's account erases their address and keeps the household",
   await assert.rejects(getRole(member), { status: 401 });
   assert.deepEqual(await listTablesContaining(member.session.user.email), []);
   assert.equal((await owner.pullRecords()).list('member').length, 1);
+});
+
+test('deleting an account deletes its assistant messages', async () => {
+  const { owner, member } = await createFamily();
+  const frame = await createPairedDevice(server, owner, 'frame');
+  await server.services.database
+    .insert(assistantMessages)
+    .values({
+      id: 'message',
+      deviceId: frame.id,
+      authorId: member.id,
+      text: 'add dentist Tuesday',
+      reply: {},
+      topics: [],
+      createdAt: new Date(),
+    });
+
+  await member.api.call(deleteAccountEndpoint);
+
+  assert.deepEqual(await listTablesContaining('add dentist Tuesday'), []);
 });
 
 test("deleting the only user's account deletes the household", async () => {

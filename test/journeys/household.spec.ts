@@ -1,11 +1,12 @@
-import { createMember } from '@alcove/dev/server/accounts';
+import { createMember, createPairedDevice } from '@alcove/dev/server/accounts';
 import { getSessionEndpoint } from '@alcove/shared/contract/auth';
 import type { Page } from '@playwright/test';
 import { expectNoSeriousViolations } from '../support/accessibility';
 import { pressAndAnswer } from '../support/dialogs';
 import { expect, test as base } from '../support/fixtures';
-import { pressButton } from '../support/phone';
+import { openDeviceTab, pressButton } from '../support/phone';
 import { readStoredText } from '../support/storage';
+import { pickVideos } from '../support/videos';
 
 const test = base.extend<{ phone: Page }>({
   phone: async ({ owner, openPhone }, provide) => {
@@ -96,6 +97,21 @@ test('signing out warns of unsent changes', async ({ phone }) => {
   await pressAndAnswer(phone, /^Sign out/);
 
   await expect(phone.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('signing out warns of unsent uploads', async ({ server, owner, openPhone }) => {
+  await createPairedDevice(server, owner, 'frame', 'Hallway');
+  const phone = await openPhone(owner.session);
+  await openDeviceTab(phone, 'Hallway', 'Videos');
+  await phone.context().setOffline(true);
+  await pickVideos(phone, { 'Recital.mp4': new Blob(['never uploaded']) });
+  await expect.poll(() => readStoredText(phone)).toContain('Recital');
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Household');
+
+  const warning = await pressAndAnswer(phone, /^Sign out/, 'dismiss');
+
+  expect(warning.message()).toContain('1 photo or video hasn’t been uploaded');
 });
 
 test('signing out revokes the session', async ({ owner, phone }) => {

@@ -1,5 +1,6 @@
 import { ApiError, createForbiddenError } from '@alcove/shared/contract/errors';
 import { and, eq, isNull } from 'drizzle-orm';
+import { assistantMessages } from '../../models/assistant';
 import { users } from '../../models/users';
 import type { Caller } from '../auth/callers';
 import type { Queryable } from '../database/database';
@@ -12,6 +13,8 @@ async function deleteUser(database: Queryable, userId: string): Promise<void> {
     .delete(users)
     .where(and(eq(users.id, userId), isNull(users.householdId)));
   if (rowCount === 0) throw createForbiddenError(`user ${userId} still has a household`);
+  // An author may also be a device, so no foreign key deletes these.
+  await database.delete(assistantMessages).where(eq(assistantMessages.authorId, userId));
 }
 
 async function deleteUnsharedHousehold(writer: RecordWriter): Promise<void> {
