@@ -52,7 +52,9 @@ export function createCalendarConnectionRoutes(services: Services): Route[] {
     ),
     // The code is useless without the PKCE verifier, which only the requesting phone holds.
     defineRoute(oauthCallbackEndpoint, ({ query, response }) =>
-      response.redirect(`${getProviderUrls(services).oauthReturn}?${new URLSearchParams(query)}`),
+      response.redirect(
+        `${getProviderUrls(services).oauthReturn}?${new URLSearchParams(query).toString()}`,
+      ),
     ),
   ];
 }

@@ -1,6 +1,7 @@
 import { disconnectCalendarEndpoint } from '@alcove/shared/contract/calendarConnections';
 import { useRecord, useSyncClient } from '@alcove/shared/react/syncHooks';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useApi } from '../../api/ApiProvider';
 import { describeError } from '../../api/describeError';
 import { Banner } from '../../components/Banner';
@@ -13,6 +14,7 @@ import { useCloseScreenWhen } from '../../hooks/useCloseScreenWhen';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOwner } from '../../hooks/useIsOwner';
 import type { StackScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 import { CalendarChoices } from './CalendarChoices';
 import { ConnectionRow } from './ConnectionRow';
 import { useConnectionMutation } from './useConnectionMutation';
@@ -39,6 +41,8 @@ export function ConnectionScreen({ route }: StackScreenProps<'CalendarConnection
   const { provider, accountName, status, errorCode } = connection;
   const isOwn = connection.userId === actorId;
   const isExpired = status === 'expired';
+  // A link that stops working may have moved, so it can be replaced after any error.
+  const canReconnect = isOwn && (isExpired || (status === 'error' && provider === 'link'));
   const calendars = data?.connections.find(({ id }) => id === connectionId)?.calendars;
 
   async function disconnectAccount() {
@@ -64,7 +68,7 @@ export function ConnectionScreen({ route }: StackScreenProps<'CalendarConnection
           })}
         />
       )}
-      {errorCode && isOwn && (
+      {canReconnect && (
         <Button
           variant={isExpired ? 'primary' : 'secondary'}
           label={t(provider === 'link' ? 'changeLink' : 'reconnect')}
@@ -72,7 +76,7 @@ export function ConnectionScreen({ route }: StackScreenProps<'CalendarConnection
           onPress={() => connectProvider(provider, connectionId)}
         />
       )}
-      <Text variant="callout" color="secondary">
+      <Text variant="hint" color="secondary" style={styles.hint}>
         {isOwn
           ? t('connection.choose')
           : t('connection.connectedBy', { name: member?.displayName })}
@@ -104,3 +108,5 @@ export function ConnectionScreen({ route }: StackScreenProps<'CalendarConnection
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: spacing.inset } });

@@ -10,4 +10,11 @@ export class StepBudget {
       throw new RangeError(`expansion exceeds ${this.maxStepCount} steps`);
     }
   }
+
+  /** Spends `stepsPerPart` on each part, and stops splitting once the budget cannot cover more. */
+  splitText(text: string, separator: string, stepsPerPart: number): string[] {
+    const parts = text.split(separator, this.maxStepCount + 1);
+    this.spendSteps(parts.length * stepsPerPart);
+    return parts;
+  }
 }

@@ -10,6 +10,7 @@ import { expandSeries } from './expandSeries';
 import { FeedZones } from './FeedZones';
 import { findValue, splitComponents, unescapeText } from './properties';
 
+const [TAB, LF, CR, SPACE] = [0x09, 0x0a, 0x0d, 0x20];
 const MAX_ZONE_COUNT = 1000;
 const UID_PATTERN = /\nUID[:;]([^\n]*)/i;
 const START_PATTERN = /\nDTSTART([^\n]*)/i;
@@ -23,13 +24,26 @@ export interface Feed {
   listSeries(window: SyncWindow): ExternalSeries[];
 }
 
-/** Unfolds before decoding, because a fold may split a UTF-8 sequence (RFC 5545, 3.1). */
+/**
+ * Joins folded lines and reduces each run of line ends to one LF. It works on bytes because a fold
+ * may split a UTF-8 sequence (RFC 5545, 3.1), and `replace` takes seconds on millions of lines.
+ */
 function unfoldLines(bytes: Buffer): string {
-  const unfolded = bytes
-    .toString('latin1')
-    .replace(/\r+\n?/g, '\n')
-    .replace(/\n[ \t]/g, '');
-  return new TextDecoder().decode(Buffer.from(unfolded, 'latin1')).trim();
+  const unfolded = new Uint8Array(bytes.length);
+  let length = 0;
+  let isLineStart = false;
+  for (let index = 0; index < bytes.length; index += 1) {
+    const byte = bytes[index] ?? LF;
+    if (byte === CR || byte === LF) {
+      isLineStart = true;
+      continue;
+    }
+    const isFold = isLineStart && (byte === SPACE || byte === TAB);
+    if (isLineStart && !isFold) unfolded[length++] = LF;
+    if (!isFold) unfolded[length++] = byte;
+    isLineStart = false;
+  }
+  return new TextDecoder().decode(unfolded.subarray(0, length)).trim();
 }
 
 function assertCompleteCalendar(text: string): void {

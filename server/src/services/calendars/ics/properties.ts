@@ -7,6 +7,8 @@ const DATE_LINE_PATTERN = /^(DTSTART|DTEND|EXDATE|RDATE|RECURRENCE-ID)(;.{0,300}
 const LINE_PATTERN = /^([\w-]+)(;(?:"[^"]*"|[^:"]){0,1000})?:(.*)$/s;
 const COMPONENT_PATTERN = /^(V\w+|X-[\w-]+|PARTICIPANT)$/i;
 const STEPS_PER_VALUE = 5;
+/** More than is stored of any title or location. */
+const MAX_TEXT_LENGTH = 1000;
 
 export interface Property {
   value: string;
@@ -32,10 +34,8 @@ export class Properties {
     component: string,
     private readonly budget: StepBudget,
   ) {
-    const lines = component.split('\n');
-    budget.spendSteps(lines.length);
     let depth = 0;
-    for (const line of lines) {
+    for (const line of budget.splitText(component, '\n', 1)) {
       const [, rawName = '', parameters = '', rawValue = ''] =
         DATE_LINE_PATTERN.exec(line) ?? LINE_PATTERN.exec(line) ?? [];
       const [name, value] = [rawName.toUpperCase(), rawValue.trim()];
@@ -54,8 +54,7 @@ export class Properties {
   /** Lists each item of the comma-separated values as a property of its own. */
   listItems(name: string): Property[] {
     return this.list(name).flatMap(({ value, parameters }) => {
-      const items = value.split(',');
-      this.budget.spendSteps(items.length * STEPS_PER_VALUE);
+      const items = this.budget.splitText(value, ',', STEPS_PER_VALUE);
       return items.filter(Boolean).map((item) => ({ value: item, parameters }));
     });
   }
@@ -77,7 +76,9 @@ export class Properties {
 }
 
 export function unescapeText(value: string): string {
-  return String(ICAL.Property.fromString(`SUMMARY:${value}`).getFirstValue());
+  return String(
+    ICAL.Property.fromString(`SUMMARY:${value.slice(0, MAX_TEXT_LENGTH)}`).getFirstValue(),
+  );
 }
 
 /** Returns the unparsed value of the first line that `linePattern` matches. */

@@ -45,7 +45,7 @@ export function createGoogleClient(api: OAuthApi): CalendarClient {
     query: Record<string, string>,
     itemSchema: z.ZodType<Item>,
   ) {
-    const url = `${api.baseUrl}${path}?${new URLSearchParams(query)}`;
+    const url = `${api.baseUrl}${path}?${new URLSearchParams(query).toString()}`;
     const pageSchema = z
       .object({
         kind: z.string(),

@@ -43,7 +43,10 @@ export function createOutlookClient(api: OAuthApi): CalendarClient {
     const pageSchema = z
       .object({ value: z.array(itemSchema), '@odata.nextLink': z.string().optional() })
       .transform((page) => ({ items: page.value, nextUrl: page['@odata.nextLink'] }));
-    return api.fetchAllPages(`${api.baseUrl}${path}?${new URLSearchParams(query)}`, pageSchema);
+    return api.fetchAllPages(
+      `${api.baseUrl}${path}?${new URLSearchParams(query).toString()}`,
+      pageSchema,
+    );
   }
 
   return {
