@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useDeviceSettings } from '../device/deviceHooks';
 import { useServices } from '../services';
-import { installLocalDictation } from './browser/localDictation';
 import { SpeechInput } from './browser/SpeechInput';
 import { createConversation } from './createConversation';
 import { updateItemHistory } from './itemHistory';
@@ -34,7 +33,6 @@ function ActiveVoiceControl() {
 
   useEffect(() => {
     const stopInput = input.start((event) => void conversation.handleEvent(event));
-    installLocalDictation().catch(console.warn);
     // The browser loads its voices in the background after the first request for them.
     speechSynthesis.getVoices();
     return () => {

@@ -3,7 +3,7 @@ const COMMAND_PHRASES = {
   next: ['next', 'next photo', 'next picture', 'next one'],
   previous: ['previous', 'previous photo', 'previous picture', 'go back'],
   pause: ['pause', 'pause the photos', 'pause the video'],
-  resume: ['resume', 'continue', 'carry on'],
+  resume: ['resume', 'continue'],
   playLatestVideo: ['play the latest video', 'play the newest video', 'play the last video'],
   stop: ['stop', 'stop the video', 'stop playing'],
   louder: ['louder', 'volume up', 'turn it up'],

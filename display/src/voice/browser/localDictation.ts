@@ -5,16 +5,11 @@ const LANGUAGE = 'en-US';
 const LOCAL_OPTIONS = { langs: [LANGUAGE], processLocally: true };
 const RESULT_TIMEOUT_MS = 5000;
 
-async function getAvailability() {
+async function isLocalDictationAvailable(): Promise<boolean> {
   // A browser that does not know `processLocally` would ignore it and upload the audio.
   const isSupported =
     'SpeechRecognition' in globalThis && 'processLocally' in SpeechRecognition.prototype;
-  return isSupported ? SpeechRecognition.available(LOCAL_OPTIONS) : 'unavailable';
-}
-
-/** Has the browser download its on-device language pack, if it offers one. */
-export async function installLocalDictation(): Promise<void> {
-  if ((await getAvailability()) === 'downloadable') await SpeechRecognition.install(LOCAL_OPTIONS);
+  return isSupported && (await SpeechRecognition.available(LOCAL_OPTIONS)) === 'available';
 }
 
 /**
@@ -22,7 +17,7 @@ export async function installLocalDictation(): Promise<void> {
  * browser has none or recognises nothing.
  */
 export async function transcribeLocally(samples: Float32Array): Promise<string> {
-  if ((await getAvailability()) !== 'available') return '';
+  if (!(await isLocalDictationAvailable())) return '';
 
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
   const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE);

@@ -1,9 +1,10 @@
 import createEngine, { type Endpointer } from 'soundswallower';
 import { normalizePhrase, type Vocabulary } from '../phrases';
 import { concatSamples, SAMPLE_RATE, toFrameCount } from './audio';
+import { containsSpeech, isConfidentWord } from './confidence';
 import { findWakePhrase } from './findWakePhrase';
 import { GrammarDecoder } from './GrammarDecoder';
-import { createCommandGrammar, GARBAGE_PREFIX, WAKE_TOKEN } from './grammars';
+import { createCommandGrammar, WAKE_TOKEN } from './grammars';
 import { COMMAND_MODE, type RecognizerEvent, type RecognizerMode } from './messages';
 
 /** The voice activity detector reports speech about 0.3 s after it starts. */
@@ -96,16 +97,15 @@ export class Recognizer {
       return undefined;
     const samples = concatSamples(this.frames);
     this.discardSpeech();
-    const words = this.decoder
+    const tokens = this.decoder
       .decode(concatSamples([this.wakeSamples, samples]), this.commandGrammar)
-      .map(({ text }) => text)
-      .filter((word) => word !== WAKE_TOKEN);
-    if (words.length === 0) return undefined;
+      .filter(({ text }) => text !== WAKE_TOKEN);
+    if (!containsSpeech(tokens)) return undefined;
 
     this.setMode({ name: 'wake' });
-    return words.some((word) => word.startsWith(GARBAGE_PREFIX))
-      ? { type: 'unknownSpeech', samples }
-      : { type: 'transcript', text: words.join(' ') };
+    return tokens.every(isConfidentWord)
+      ? { type: 'transcript', text: tokens.map(({ text }) => text).join(' ') }
+      : { type: 'unknownSpeech', samples };
   }
 
   private checkTimeout(): RecognizerEvent | undefined {

@@ -1,5 +1,5 @@
 import { FIXED_PHRASES, type Vocabulary } from '../phrases';
-import { BROAD_PHONEMES, GARBAGE_WORDS, PHONEMES } from './garbageVocabulary';
+import { BROAD_PHONEMES, NOISE_PHONEMES, PHONEMES, SIMILAR_PHRASES } from './garbageVocabulary';
 import { COMMON_GROCERIES } from './groceries';
 
 /** One dictionary entry, so that a single word penalty covers the whole phrase. */
@@ -11,48 +11,61 @@ export const WAKE_PRONUNCIATIONS = [
 ];
 export const GARBAGE_PREFIX = '_';
 
+/** Decides near ties, which are common in noise, in favour of the wake phrase. */
+const SIMILAR_PHRASE_WEIGHT = '0.00000001';
+/** Keeps a single stretched phoneme from beating a one-word command. */
+const UNKNOWN_SPEECH_WEIGHT = '0.00000000000000000001';
 const COMMON_LIST_NAMES = ['shopping', 'grocery', 'to do'];
 
 export interface Grammar {
   /** In the JSpeech Grammar Format. */
   source: string;
-  /** Lower values favour one long word over several short ones. */
+  /** Lower values favour one long word over a run of phonemes, and so accept more. */
   wordProbability: number;
 }
 
-export function toPhonemeToken(phoneme: string): string {
-  return `${GARBAGE_PREFIX}phoneme_${phoneme}`;
+export function toGarbageToken(phonemeOrPhrase: string): string {
+  return GARBAGE_PREFIX + phonemeOrPhrase.replaceAll(' ', '_');
 }
 
 function joinAlternatives(alternatives: string[]): string {
   return `(${[...new Set(alternatives)].join(' | ')})`;
 }
 
+function joinGarbage(alternatives: string[]): string {
+  return joinAlternatives(alternatives.map(toGarbageToken));
+}
+
 function createGrammar(expansion: string, wordProbability: number): Grammar {
   return { source: `#JSGF V1.0; grammar alcove; public <speech> = ${expansion};`, wordProbability };
 }
 
-const GARBAGE = joinAlternatives([
-  ...GARBAGE_WORDS.map((word) => GARBAGE_PREFIX + word),
-  ...PHONEMES.map(toPhonemeToken),
-]);
-
 /** Finds candidates cheaply, and accepts much that is not the wake phrase. */
 export const SPOTTING_GRAMMAR = createGrammar(
-  `${joinAlternatives([WAKE_TOKEN, ...BROAD_PHONEMES.map(toPhonemeToken)])}+`,
-  0.02,
+  `${joinAlternatives([WAKE_TOKEN, ...BROAD_PHONEMES.map(toGarbageToken)])}+`,
+  0.003,
 );
 
-export const VERIFICATION_GRAMMAR = createGrammar(`[${WAKE_TOKEN}] ${GARBAGE}*`, 0.01);
+export const VERIFICATION_GRAMMAR = createGrammar(
+  `[${joinGarbage(NOISE_PHONEMES)}] [${WAKE_TOKEN} | /${SIMILAR_PHRASE_WEIGHT}/ ${joinGarbage(SIMILAR_PHRASES)}] ${joinGarbage(BROAD_PHONEMES)}*`,
+  0.003,
+);
 
 /** Every phrase of `vocabulary` must consist of dictionary words. */
 export function createCommandGrammar({ listNames, items }: Vocabulary): Grammar {
-  const list = `[the | my | our] (list | ${joinAlternatives([...COMMON_LIST_NAMES, ...listNames])} [list])`;
+  const listName = joinAlternatives([...COMMON_LIST_NAMES, ...listNames]);
+  const list = `[the | my | our] (list | ${listName} [list])`;
   const item = `[some] ${joinAlternatives([...COMMON_GROCERIES, ...items])}`;
   const command = joinAlternatives([
     ...FIXED_PHRASES,
-    `[read | what's on] ${list}`,
+    `(read | what's on) ${list}`,
     `add ${item} [and ${item}] [to ${list}]`,
+    // The answer to "Which list?"
+    `${listName} [list]`,
   ]);
-  return createGrammar(`${WAKE_TOKEN}+ [${command} [please] | ${GARBAGE}+]`, 0.01);
+  const noise = `[${joinGarbage(NOISE_PHONEMES)}]`;
+  return createGrammar(
+    `${WAKE_TOKEN}+ ${noise} [${command} [please] ${noise} | /${UNKNOWN_SPEECH_WEIGHT}/ (${joinGarbage(PHONEMES)}+)]`,
+    0.002,
+  );
 }

@@ -1,3 +1,4 @@
+import './workerGlobals';
 import { getRootMeanSquare } from './audio';
 import type { WorkerRequest, WorkerResponse } from './messages';
 import { MODEL_PATH } from './modelPath';
