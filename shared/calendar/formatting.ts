@@ -1,4 +1,5 @@
 import { MINUTE_MS, MINUTES_PER_HOUR, type LocalDate } from './dates';
+import { memoize } from './memoize';
 import { toLocalDateTime } from './timeZones';
 
 export interface LocaleSettings {
@@ -39,24 +40,29 @@ function getHourCycle(uses24HourClock: boolean | undefined) {
 /** Formats wall-clock values. They are already in the household's zone, so none is applied here. */
 export function createDateFormatter({ locale, uses24HourClock }: LocaleSettings) {
   const hourCycle = getHourCycle(uses24HourClock);
-  const formats = new Map<Intl.DateTimeFormatOptions, Intl.DateTimeFormat>();
-  const { hour12 } = getFormat(TIME_STYLES.hour).resolvedOptions();
+  const createIntlFormat = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(locale, { ...options, hourCycle, timeZone: 'UTC' });
+  const { hour12 } = createIntlFormat(TIME_STYLES.hour).resolvedOptions();
+  const formatters = new Map<Intl.DateTimeFormatOptions, (instantMs: number) => string>();
 
-  function getFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-    const format =
-      formats.get(options) ??
-      new Intl.DateTimeFormat(locale, { ...options, hourCycle, timeZone: 'UTC' });
-    formats.set(options, format);
-    return format;
+  /** Results are memoized, because the polyfilled `Intl` on phones is slow and a week repeats them. */
+  function formatUtc(instantMs: number, options: Intl.DateTimeFormatOptions): string {
+    let formatter = formatters.get(options);
+    if (!formatter) {
+      const intlFormat = createIntlFormat(options);
+      formatter = memoize((value: number) => intlFormat.format(value));
+      formatters.set(options, formatter);
+    }
+    return formatter(instantMs);
   }
 
   function formatDate(date: LocalDate, style: keyof typeof DATE_STYLES): string {
-    return getFormat(DATE_STYLES[style]).format(Date.parse(date));
+    return formatUtc(Date.parse(date), DATE_STYLES[style]);
   }
 
   /** `minutes` counts from 00:00. */
   function formatTime(minutes: number, style: keyof typeof TIME_STYLES = 'hourMinute'): string {
-    return getFormat(TIME_STYLES[style]).format(minutes * MINUTE_MS);
+    return formatUtc(minutes * MINUTE_MS, TIME_STYLES[style]);
   }
 
   /** Omits ":00" on a 12-hour clock: "3 PM" and "3:30 PM", but "15:00". */

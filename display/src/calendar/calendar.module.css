@@ -52,7 +52,7 @@
 
 .summary {
   display: flex;
-  flex: 1 1 30rem;
+  flex: 1 1 22rem;
   align-items: center;
   justify-content: flex-end;
   gap: 0.7rem;
@@ -108,6 +108,7 @@
     margin-left: auto;
   }
   .summary {
+    flex-basis: 100%;
     justify-content: flex-start;
   }
   .card {

@@ -72,7 +72,7 @@
 /* The line runs behind the blocks, so that it strikes out no title. Its dot stays in front. */
 .nowLine {
   position: absolute;
-  inset-inline: 0;
+  inset-inline: 0.1rem;
   height: 0.15rem;
   background: var(--accent);
 }

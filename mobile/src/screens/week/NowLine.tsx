@@ -2,7 +2,7 @@ import { getWeekday } from '@alcove/shared/calendar/dates';
 import { useLocalNow } from '@alcove/shared/react/calendarHooks';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacities, radii } from '../../theme';
-import { toGridY } from './gridGeometry';
+import { BLOCK_GAP, toGridY } from './gridGeometry';
 import { useWeekContext } from './weekContext';
 
 const DOT_SIZE = 9;
@@ -15,7 +15,10 @@ export function NowLine() {
   return (
     <>
       <View style={[styles.mark, styles.weekLine, { top }]} />
-      <View testID="now-line" style={[styles.mark, styles.todayLine, { top, left, width }]} />
+      <View
+        testID="now-line"
+        style={[styles.mark, styles.todayLine, { top, left, width: width - BLOCK_GAP }]}
+      />
       <View style={[styles.mark, styles.dot, { top, left: Math.max(left - DOT_SIZE / 2, 0) }]} />
     </>
   );

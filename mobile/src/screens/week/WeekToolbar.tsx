@@ -4,6 +4,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '@alcove/shared/calendar/dates';
+import { dateSchema } from '@alcove/shared/contract/primitives';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,6 +49,7 @@ export function WeekToolbar({
   }
 
   function showDate(date: LocalDate) {
+    if (!dateSchema.safeParse(date).success) return;
     setPickerDate(date);
     showWeek(toWeekIndex(date));
   }

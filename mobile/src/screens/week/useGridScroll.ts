@@ -1,5 +1,5 @@
 import { MINUTES_PER_HOUR } from '@alcove/shared/calendar/dates';
-import { useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import { HOUR_HEIGHT } from './gridGeometry';
 
@@ -17,14 +17,19 @@ function getScrollOffset(minutes: number): number {
 /** The one vertical scroll position, which every week shares. */
 export function useGridScroll(initialMinutes: number) {
   const scrollRef = useRef<ScrollView>(null);
-  const viewportRef = useRef({ offset: 0, height: 0 });
-  const [isPositioned, setIsPositioned] = useState(false);
+  const [contentOffset] = useState({ x: 0, y: getScrollOffset(initialMinutes) });
+  const viewportRef = useRef({ offset: contentOffset.y, height: 0 });
+
+  // `contentOffset` alone is not limited to the content, which a late evening hour would overshoot.
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ ...contentOffset, animated: false });
+  }, [contentOffset]);
 
   const controls = useMemo(
     () => ({
       toContentY: (viewportY: number) => viewportY + viewportRef.current.offset,
-      scrollToMinutes: (minutes: number, animated = true) =>
-        scrollRef.current?.scrollTo({ y: getScrollOffset(minutes), animated }),
+      scrollToMinutes: (minutes: number) =>
+        scrollRef.current?.scrollTo({ y: getScrollOffset(minutes) }),
       /** Scrolls one step if `viewportY` is near the top or bottom. */
       scrollAtEdge: (viewportY: number) => {
         const { offset, height } = viewportRef.current;
@@ -38,12 +43,7 @@ export function useGridScroll(initialMinutes: number) {
   );
 
   const scrollViewProps: ScrollViewProps = {
-    // The content can scroll only once it is measured, and must not show midnight until then.
-    style: { opacity: isPositioned ? 1 : 0 },
-    onContentSizeChange: () => {
-      if (!isPositioned) controls.scrollToMinutes(initialMinutes, false);
-      setIsPositioned(true);
-    },
+    contentOffset,
     onLayout: ({ nativeEvent }) => (viewportRef.current.height = nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => (viewportRef.current.offset = nativeEvent.contentOffset.y),
     scrollEventThrottle: 16,
