@@ -1,4 +1,4 @@
-import { addDays, type DateRange, type LocalDate } from './dates';
+import { addDays, DAY_MS, toEpochDay, type DateRange, type LocalDate } from './dates';
 import { getCoveredDates } from './eventTimes';
 import {
   compareOccurrences,
@@ -10,6 +10,7 @@ import {
 
 /** A series is expanded over growing windows, so that a frequent one costs only the first. */
 const WINDOW_SIZES_IN_DAYS = [7, 62, 366, 3660];
+const MAX_RESULT_COUNT = 500;
 
 /** Ignores case, accents and the kind of apostrophe. */
 function foldText(text: string): string {
@@ -47,9 +48,16 @@ function findNearestOccurrence(
   return nearest;
 }
 
+/** Zero for a series that is running on `today`. */
+function getDistanceMs({ time, repeat }: CalendarEvent, today: LocalDate): number {
+  const todayMs = toEpochDay(today) * DAY_MS;
+  const end = repeat ? repeat.until : time.end;
+  return Math.max(Date.parse(time.start) - todayMs, end ? todayMs - Date.parse(end) : 0, 0);
+}
+
 /**
  * Returns a function that finds the events whose title or location holds every word of a query.
- * Each event is listed once, and both lists start nearest to `today`.
+ * The `MAX_RESULT_COUNT` nearest to `today` are listed once each, and both lists start nearest.
  */
 export function createEventSearch(
   records: Pick<EventSource, 'has'>,
@@ -59,6 +67,7 @@ export function createEventSearch(
 ) {
   const entries = events.map((event) => ({
     event,
+    distanceMs: getDistanceMs(event, today),
     text: foldText(`${event.title} ${event.location?.text ?? ''}`),
   }));
 
@@ -66,6 +75,8 @@ export function createEventSearch(
     const words = foldText(query).match(/\S+/g);
     const occurrences = entries
       .filter(({ text }) => words?.every((word) => text.includes(word)))
+      .sort((first, second) => first.distanceMs - second.distanceMs)
+      .slice(0, MAX_RESULT_COUNT)
       .flatMap(({ event }) => findNearestOccurrence(records, event, today, timeZone) ?? [])
       .sort(compareOccurrences);
     return {

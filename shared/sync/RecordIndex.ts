@@ -3,7 +3,7 @@ import type { CalendarEvent, EventSource } from '../calendar/occurrences';
 import type { FieldValues } from '../contract/changes';
 import type { RecordOf, ResourceName } from '../contract/resources';
 import type { RecordSnapshot } from '../contract/sync';
-import { getPartition, listPartitions } from './partitions';
+import { getPartition, listPartitions, mayOccurInRange } from './partitions';
 
 type RecordMap = Map<string, FieldValues>;
 
@@ -41,9 +41,10 @@ export class RecordIndex implements EventSource {
   }
 
   listCandidateEvents(range: DateRange): CalendarEvent[] {
-    return listPartitions(range).flatMap((partition) => [
+    const events = listPartitions(range).flatMap((partition) => [
       ...(this.eventsByPartition.get(partition)?.values() ?? []),
     ]) as CalendarEvent[];
+    return events.filter((event) => mayOccurInRange(event, range));
   }
 
   protected setRecord({ resource, id, data }: RecordSnapshot): void {

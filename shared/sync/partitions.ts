@@ -68,3 +68,15 @@ export function listPartitions({ firstDate, lastDate }: DateRange): string[] {
   });
   return [UNBOUNDED_PARTITION, ...listAnnualPartitions(firstDay, lastDay), ...boundedPartitions];
 }
+
+/** A cheap test in UTC, which spares the time zone lookups for most events of a partition. */
+export function mayOccurInRange(
+  event: DataOf<'event'>,
+  { firstDate, lastDate }: DateRange,
+): boolean {
+  const startDay = Date.parse(event.time.start) / DAY_MS;
+  return (
+    startDay < toEpochDay(lastDate) + 1 + TIME_ZONE_MARGIN_DAYS &&
+    startDay + getSpanInDays(event) >= toEpochDay(firstDate) - TIME_ZONE_MARGIN_DAYS
+  );
+}

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addDays } from '../calendar/dates';
 import { createEventSearch } from '../calendar/eventSearch';
 import type { Occurrence } from '../calendar/occurrences';
 import { eventResource } from '../contract/events';
@@ -62,4 +63,12 @@ test('an ended series is listed at its last occurrence', () => {
     repeat: { frequency: 'yearly', until: '2024-05-01' },
   });
   assert.deepEqual(searchDates('swim', [series]), { upcoming: [], past: ['2023-06-01'] });
+});
+
+test('of too many matches, the nearest to today are kept', () => {
+  const events = Array.from({ length: 600 }, (_, index) =>
+    createEvent(`Swim ${index}`, addDays(TODAY, 599 - index)),
+  );
+  const { upcoming } = searchDates('swim', events);
+  assert.deepEqual([upcoming[0], upcoming.at(-1)], [TODAY, addDays(TODAY, 499)]);
 });
