@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, fromEpochDay, MINUTE_MS, type LocalDate } from './dates';
+import { memoize } from './memoize';
 
 /** A wall-clock reading. `minutes` counts from 00:00. */
 export interface LocalDateTime {
@@ -7,29 +8,20 @@ export interface LocalDateTime {
   minutes: number;
 }
 
-// `Intl` lookups are slow on Hermes, so each zone's offset at each UTC midnight is cached.
-const midnightOffsets = new Map<string, number>();
-const MAX_CACHED_OFFSETS = 50_000;
-
 function lookUpOffsetMs(instantMs: number, timeZone: string): number {
   return Math.round(tzOffset(timeZone, new Date(instantMs)) * MINUTE_MS);
 }
 
-function getMidnightOffsetMs(epochDay: number, timeZone: string): number {
-  const key = `${timeZone} ${epochDay}`;
-  let offsetMs = midnightOffsets.get(key);
-  if (offsetMs === undefined) {
-    if (midnightOffsets.size >= MAX_CACHED_OFFSETS) midnightOffsets.clear();
-    offsetMs = lookUpOffsetMs(epochDay * DAY_MS, timeZone);
-    midnightOffsets.set(key, offsetMs);
-  }
-  return offsetMs;
-}
+// `Intl` lookups are slow on Hermes, so each zone's offset at each UTC midnight is cached.
+const getMidnightOffsetLookup = memoize((timeZone: string) =>
+  memoize((epochDay: number) => lookUpOffsetMs(epochDay * DAY_MS, timeZone)),
+);
 
 function getOffsetMs(instantMs: number, timeZone: string): number {
   const epochDay = Math.floor(instantMs / DAY_MS);
-  const offsetMs = getMidnightOffsetMs(epochDay, timeZone);
-  const hasTransition = offsetMs !== getMidnightOffsetMs(epochDay + 1, timeZone);
+  const getMidnightOffsetMs = getMidnightOffsetLookup(timeZone);
+  const offsetMs = getMidnightOffsetMs(epochDay);
+  const hasTransition = offsetMs !== getMidnightOffsetMs(epochDay + 1);
   return hasTransition ? lookUpOffsetMs(instantMs, timeZone) : offsetMs;
 }
 
