@@ -55,6 +55,9 @@ const EXPECTED_RESULTS = {
     end: '2029-12-05',
   }),
   'haircut a week from friday at noon': expectEvent('Haircut', '11-02T12:00'),
+  'quiz on the twenty eighth at three': expectEvent('Quiz', '10-28T15:00'),
+  'review meeting thursday 2pm': expectEvent('Review meeting', '10-25T14:00'),
+  'out of town 11/2-11/5': expectEvent('Out of town', '11-02', { end: '2029-11-05' }),
   'yoga tuesday at 9am': expectEvent('Yoga', '10-30T09:00'),
   'vet monday at 3 no wait 4': expectEvent('Vet', '10-29T16:00'),
   'remind me in half an hour to move the laundry': expectEvent('Move the laundry', '10-23T10:30'),
@@ -106,6 +109,8 @@ const EXPECTED_RESULTS = {
 const SENTENCES_BY_KIND = {
   answer: [
     'wats on tmrw',
+    'what’s on this month',
+    'what’s on the day after tomorrow',
     'show me next week',
     'tomorrow’s appointments',
     'do we need milk',

@@ -106,6 +106,14 @@ test('a card edited in the event editor is confirmed as edited and can be undone
   expect(await listTitles()).toEqual([]);
 });
 
+test('an open card says so when its list is deleted', async ({ phone, owner }) => {
+  await sendText(phone, 'add milk');
+  await expect(phone.getByTestId('proposalCard')).toBeVisible();
+  const [{ id }] = (await owner.pullRecords()).list('list');
+  await owner.submitChanges([{ resource: 'list', id, action: 'delete' }]);
+  await expect(phone.getByTestId('proposalCard')).toContainText('changed since you asked');
+});
+
 test('a message that the model refuses is kept and can be resent', async ({ phone, standIns }) => {
   standIns.languageModel.setScript('refuses');
   await sendText(phone, 'why is the sky blue');

@@ -1,5 +1,6 @@
 import { sendMessageEndpoint } from '@alcove/shared/contract/assistant';
 import { useLayoutEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { FeatureGate } from '../../components/FeatureGate';
@@ -19,6 +20,7 @@ function announceResponse(response: SpokenResponse | undefined): void {
 }
 
 function Chat({ navigation, route }: DeviceTabProps) {
+  const { t } = useTranslation('assistant');
   const { deviceId } = route.params;
   const [draft, setDraft] = useState('');
   const sender = useMessageSender(deviceId);
@@ -34,9 +36,10 @@ function Chat({ navigation, route }: DeviceTabProps) {
 
   useLayoutEffect(() => {
     navigation.setOptions({
+      headerTitle: t('title'),
       headerRight: () => <ChatActions deviceId={deviceId} onMute={stopVoice} />,
     });
-  }, [navigation, deviceId, stopVoice]);
+  }, [navigation, deviceId, stopVoice, t]);
 
   // Any touch that takes over the conversation ends the spoken one.
   return (

@@ -28,7 +28,7 @@ export function Composer({
   onSend,
   onStop,
 }: ComposerProps) {
-  const { t } = useTranslation(['assistant', 'common']);
+  const { t } = useTranslation('assistant');
   const { openSystemSettings } = useServices();
   const canSend = draft.trim() !== '' && !errorMessage && !isWaiting;
 
@@ -47,9 +47,8 @@ export function Composer({
     <View style={styles.composer}>
       {voice.status === 'denied' && (
         <Banner
-          icon="mic-off-outline"
           message={t('voice.denied')}
-          action={{ label: t('common:openSettings'), onPress: openSystemSettings }}
+          action={{ label: t('voice.settings'), onPress: openSystemSettings }}
         />
       )}
       {voice.status === 'unavailable' && (

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { colors, opacities, radii } from '../../theme';
 import type { VoiceConversation } from './useVoiceConversation';
 
-const HALO = { minScale: 1.1, levelScale: 0.4, durationMs: 120 };
+const HALO = { minScale: 1.1, levelScale: 0.25, durationMs: 120 };
 
 interface MicrophoneButtonProps {
   voice: VoiceConversation;

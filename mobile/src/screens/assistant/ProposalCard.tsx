@@ -1,27 +1,16 @@
-import { createChoreAction, createEventAction } from '@alcove/shared/assistant/actions';
 import type { Proposal, ProposalDecision } from '@alcove/shared/contract/assistant';
-import { useRecord, useSyncClient } from '@alcove/shared/react/syncHooks';
+import { useIsMutating } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { CardSummary } from './CardSummary';
+import { useLiveProposal } from './useLiveProposal';
 import { useProposalDecision } from './useProposalDecision';
 import { useProposalLinks } from './useProposalLinks';
-
-/** A card that was saved in an editor shows as confirmed even before that edit reaches the server. */
-function useEditedProposal(proposal: Proposal): Proposal {
-  const { copy } = useSyncClient();
-  const event = useRecord('event', proposal.id);
-  const chore = useRecord('chore', proposal.id);
-  const action =
-    (event && createEventAction(event, copy)) ?? (chore && createChoreAction(chore, copy));
-  return action && proposal.status === 'open'
-    ? { ...proposal, status: 'confirmed', action }
-    : proposal;
-}
 
 interface ProposalCardProps {
   proposal: Proposal;
@@ -31,10 +20,12 @@ interface ProposalCardProps {
 
 export function ProposalCard({ proposal: storedProposal, deviceId, onDecide }: ProposalCardProps) {
   const { t } = useTranslation(['proposals', 'assistant', 'common']);
-  const proposal = useEditedProposal(storedProposal);
+  const proposal = useLiveProposal(storedProposal);
   const { openResult, openEditor } = useProposalLinks(proposal, deviceId);
   const { mutate, isPending, variables } = useProposalDecision(deviceId);
   const { id, status, action } = proposal;
+  // The copy receives a card's own changes just before the card receives its status.
+  const isDeciding = useIsMutating() > 0;
   const isOpen = status === 'open';
   const isConfirmed = status === 'confirmed';
 
@@ -50,6 +41,9 @@ export function ProposalCard({ proposal: storedProposal, deviceId, onDecide }: P
   return (
     <View testID="proposalCard" style={[styles.card, isOpen && styles.openCard]}>
       <CardSummary action={action} isOpen={isOpen} isDiscarded={!isOpen && !isConfirmed} />
+      {proposal.hasTargetChanged && !isDeciding && (
+        <ErrorText message={t('assistant:targetChanged')} />
+      )}
       {isOpen ? (
         <View style={styles.footer}>
           <Button

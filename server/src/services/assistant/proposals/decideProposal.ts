@@ -1,8 +1,6 @@
 import type { Proposal, ProposalDecision } from '@alcove/shared/contract/assistant';
 import type { Change } from '@alcove/shared/contract/changes';
 import { createForbiddenError, createNotFoundError } from '@alcove/shared/contract/errors';
-import { RecordIndex } from '@alcove/shared/sync/RecordIndex';
-import { buildUndoChanges } from '@alcove/shared/sync/undo';
 import { and, eq } from 'drizzle-orm';
 import { assistantMessages, assistantProposals } from '../../../models/assistant';
 import { devices } from '../../../models/devices';
@@ -58,15 +56,10 @@ async function applyDecision(
     await applyCardChanges(writer, caller, proposal.undoChanges);
     return { status: 'undone' };
   }
-  const changes = await buildActionChanges(proposal, writer);
-  if (!changes) return { status: 'outdated' };
-  const previousRecords = new RecordIndex(
-    changes.flatMap((change) => writer.getLoadedRow(change) ?? []),
-  );
-  await applyCardChanges(writer, caller, changes);
-  // A list that the card created stays, because others may have added to it by then.
-  const undoableChanges = changes.filter(({ resource }) => resource !== 'list');
-  return { status: 'confirmed', undoChanges: buildUndoChanges(previousRecords, undoableChanges) };
+  const result = await buildActionChanges(proposal, writer);
+  if (!result) return { status: 'outdated' };
+  await applyCardChanges(writer, caller, result.changes);
+  return { status: 'confirmed', undoChanges: result.undoChanges };
 }
 
 /** The card's status and its records change in one transaction, so a decision applies once. */

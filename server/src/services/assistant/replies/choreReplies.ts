@@ -22,6 +22,8 @@ export function proposeChore(command: CommandOf<'addChore'>, context: ReplyConte
   const { title, days, points = DEFAULT_POINTS } = command;
   const member = context.records.get('member', command.memberId ?? '');
   if (!title) return askForPart(command, 'title', 'What is the chore?');
+  // An overlong title is refused before any other question is asked.
+  choreResource.fields.shape.title.parse(title);
   if (!member) {
     const names = context.records.list('member').map(({ displayName }) => displayName);
     return askForPart(command, 'member', `Who should do “${title}”?`, names.sort());

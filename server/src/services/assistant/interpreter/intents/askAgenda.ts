@@ -11,7 +11,7 @@ const CALENDAR_OBJECT =
 const TIME_QUESTION =
   /\b(?:when|what (?:time|day|date)) (?:is|are|am|do|does|will)\b(?! (?:it|in)\b)|\bthe (?:date|time) (?:of|for)\b/i;
 const CLOCK_QUESTION =
-  /\b(?:time|day|date|month|year) (?:is it|it is)\b|\bday of the week\b|^what (?:is|day is|date is)\s+(?:the )?(?:current )?(?:date|time|day)?\s*(?:$|in\b)/i;
+  /\b(?:time|day|date|month|year) (?:is it|it is)\b|\bday of the week\b|^what (?:(?:day|date) is|is\s+(?:the )?(?:current )?(?:date|time|day))\s*(?:$|in\b)/i;
 const GENERIC_QUERY = /^(?:meetings?|appointments?)?$/;
 const PUBLIC_QUESTION = compilePattern`\b${PUBLIC_HAPPENING}\b`;
 const NEXT_ONLY = /\b(?:when|next|what (?:time|day|date)|where|how long)\b/i;
@@ -36,8 +36,7 @@ export const parseAskAgenda: IntentParser = (sentence, context) => {
   if (AVAILABILITY.test(text) && (isPersonal || isDated) && !hasForeignTopic) {
     return { intent: 'askAvailability', schedule, memberId };
   }
-  if (CLOCK_QUESTION.test(remainder) && /\b(?:time|day|date|month|year)\b/i.test(text))
-    return undefined;
+  if (CLOCK_QUESTION.test(remainder)) return undefined;
 
   const hasEvidence =
     namesCalendar ||
