@@ -132,6 +132,13 @@ test('availability considers only the hours asked about', async () => {
   assert.match((await getReply('am I free Saturday afternoon')).text, /Recital, 2\sPM/);
 });
 
+test('"after" and "before" a time cover the rest of the day', async () => {
+  const { confirmRequest, getReply } = await createHousehold();
+  await confirmRequest('recital Saturday at 8pm');
+  assert.match((await getReply('am I free after 5 on Saturday')).text, /Recital/);
+  assert.match((await getReply('am I free before 5 on Saturday')).text, /^You’re free/);
+});
+
 test('a list is read in order, without its ticked items', async () => {
   const { confirmRequest, getReply } = await createHousehold();
   await confirmRequest('add tea, jam and bread to groceries');

@@ -130,6 +130,8 @@ const SENTENCES_BY_KIND = {
     'will it rain on saturday',
     'turn off the lights at ten pm',
     'see you on monday',
+    'I have a headache today',
+    'let Peter know dinner is at seven',
     'book a taxi for tomorrow at eight',
     'do not add eggs',
     'start a new list',

@@ -12,7 +12,8 @@ const MAX_BOUNDARY_COUNT = 12;
 const BOUNDARY =
   /(?:(?<!\b(?:dr|mr|mrs|ms|st))[,;.?!](?: and)?| and| also| then| plus)(?: also| then)? /gi;
 
-const JOINED_WEEKDAYS = compilePattern`\b${WEEKDAY}s?\|${WEEKDAY}s?\b`;
+const ENDS_WITH_WEEKDAY = compilePattern`\b${WEEKDAY}s?$`;
+const STARTS_WITH_WEEKDAY = compilePattern`^${WEEKDAY}s?\b`;
 
 function isComplete(command: Command): boolean {
   switch (command.intent) {
@@ -30,16 +31,29 @@ function isComplete(command: Command): boolean {
   }
 }
 
-/** Without a second verb, "and" divides only requests that each name their own day or list. */
-function isSelfContained(clause: string, [command]: Command[], context: SentenceContext): boolean {
-  if (command?.intent === 'addEvent')
-    return Boolean(command.schedule.date ?? command.schedule.repeat);
-  return command?.intent === 'addChore' || extractList(clause, context).value?.list !== undefined;
+interface Clause {
+  text: string;
+  commands: Command[];
 }
 
-function parseCompleteClause(clause: string, context: SentenceContext): Command[] | undefined {
-  const commands = parseSentence(clause, context);
-  return commands.length > 0 && commands.every(isComplete) ? commands : undefined;
+function parseCompleteClause(text: string, context: SentenceContext): Clause | undefined {
+  const commands = parseSentence(text, context);
+  return commands.length > 0 && commands.every(isComplete) ? { text, commands } : undefined;
+}
+
+/** Whether the clause names its own day or list. */
+function isSelfContained({ text, commands: [command] }: Clause, context: SentenceContext): boolean {
+  if (command?.intent === 'addEvent')
+    return Boolean(command.schedule.date ?? command.schedule.repeat);
+  return command?.intent === 'addChore' || extractList(text, context).value?.list !== undefined;
+}
+
+function areSeparateRequests(head: Clause, tail: Clause, context: SentenceContext): boolean {
+  if (!isSelfContained(tail, context)) return startsWithRequest(tail.text);
+  if (isSelfContained(head, context)) return true;
+  // In "add pay rent and book camp to the to-do list", the list is named for both.
+  const areBothItems = [head, tail].every(({ commands }) => commands[0]?.intent === 'addItems');
+  return areBothItems ? /^(?:add|put)/i.test(tail.text) : startsWithRequest(tail.text);
 }
 
 /** Additions to one list share a card. */
@@ -59,24 +73,13 @@ export function parseClauses(text: string, context: SentenceContext): Command[] 
   const commands: Command[] = [];
   let startIndex = 0;
   for (const { 0: boundary, index } of [...text.matchAll(BOUNDARY)].slice(-MAX_BOUNDARY_COUNT)) {
-    const head = normalizeSentence(text.slice(startIndex, index));
-    const tail = normalizeSentence(text.slice(index + boundary.length));
-    const headCommands = JOINED_WEEKDAYS.test(`${head}|${tail}`)
-      ? undefined
-      : parseCompleteClause(head, context);
-    const tailCommands = headCommands && parseCompleteClause(tail, context);
-    if (!headCommands || !tailCommands) continue;
-    const areIndependent =
-      isSelfContained(head, headCommands, context) && isSelfContained(tail, tailCommands, context);
-    // In "add pay rent and book camp to the to-do list", the list is named for both.
-    const sharesList =
-      !areIndependent &&
-      !/^(?:add|put)/i.test(tail) &&
-      headCommands[0]?.intent === 'addItems' &&
-      tailCommands[0]?.intent === 'addItems' &&
-      isSelfContained(tail, tailCommands, context);
-    if (!areIndependent && (!startsWithRequest(tail) || sharesList)) continue;
-    commands.push(...headCommands);
+    const headText = normalizeSentence(text.slice(startIndex, index));
+    const tailText = normalizeSentence(text.slice(index + boundary.length));
+    if (ENDS_WITH_WEEKDAY.test(headText) && STARTS_WITH_WEEKDAY.test(tailText)) continue;
+    const head = parseCompleteClause(headText, context);
+    const tail = head && parseCompleteClause(tailText, context);
+    if (!head || !tail || !areSeparateRequests(head, tail, context)) continue;
+    commands.push(...head.commands);
     startIndex = index + boundary.length;
   }
   return mergeItemCommands([

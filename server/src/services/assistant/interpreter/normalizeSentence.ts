@@ -18,7 +18,7 @@ const REWRITE_RULES: RewriteRule[] = [
   [/[“”]|"(?=\w)|(?<!\d)"/g, ''],
   [/[–—]/g, '-'],
   [/\.{2,}|…/g, ','],
-  [/\bw\/(?!o\b) ?| w (?=[a-z])/gi, ' with '],
+  [/\bw\/(?!o\b) ?| w (?!f\b)(?=[a-z])/gi, ' with '],
   [/(?<!\w)@ ?|@(?=\d)/g, ' at '],
   [/(?<![a-z])([ap])\. ?m\b\.?/gi, '$1m'],
   [/\b(today|tomorrow|tonight)'?s\b/gi, '$1'],

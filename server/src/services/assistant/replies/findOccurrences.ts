@@ -45,7 +45,10 @@ export function resolvePeriod(schedule: Schedule, context: ReplyContext): Period
   if (date !== lastDate) return { range, description };
   if (startTime) {
     const hours = resolveEventTime({ ...schedule, date }, '', context);
-    return { range, hours, description: describeStart(hours, context) };
+    const end = schedule.endTime
+      ? ` until ${context.formatInstant(hours.end, context.timeZone)}`
+      : '';
+    return { range, hours, description: `${describeStart(hours, context)}${end}` };
   }
   if (!dayPart) return { range, description };
   const getInstantMs = (hour: number) =>

@@ -70,13 +70,14 @@ export const LOOKUP_VERB = defineTerms(`
 /** Begins a request for something other than a calendar, a list or a chore. */
 export const FOREIGN_COMMAND = defineTerms(`
   play(?! ?date| ?group| practice| rehearsal| (?:tennis|golf|soccer|football|squash|cards)), pause, resume, skip,
-  shuffle, stream, listen, mute, unmute, turn (?!in\\b)\\w+, switch (?:on|off), dim, brighten, increase,
+  shuffle, stream, listen, mute, unmute, turn (?!in\\b)\\w+, (?:switch|power|shut)(?: \\w+){0,3} (?:on|off|down), dim, brighten, increase,
   decrease, lower, raise, e-?mail, reply, respond, forward, compose, text, tweet, post(?! office), upload, download,
   send(?! (?:\\w+ ){0,3}(?:remind|alert|invit|notif|calendar|meeting)), search, google, navigate, translate, define,
   spell, convert, calculate, sing, tell, give me(?! an? (?:remind|alert|notif)), show me, find, get me, read me,
   (?:book|call|order|get|reserve) (?:me )?(?:an? |the |my )?(?:taxi|cab|uber|lyft|ride|train|ticket|flight),
   order (?:me |an? |some )*(?:pizza|takeaway|takeout|food|sushi|chinese), (?:make|brew|start|prepare) (?:me |a |some |my |the |cup of )*coffee,
-  put on (?:some|a), recommend, suggest, complain, ask, message, share, contact, check (?:my |for )?(?:mail|messages),
+  put on(?! (?:my |the |our )?(?:calendar|schedule)), inform, draft, write (?:to|an? e-?mail), let (?!me)\\w+ know,
+  (?:i|we) (?:want|would like) to (?:hear|listen|order), recommend, suggest, complain, ask, message, share, contact, check (?:my |for )?(?:mail|messages),
   (?:start|run|stop|activate) (?:the |my )?(?:robot|vacuum|roomba|timer|radio),
   (?:i|we) (?:need|want|would like) (?:an? |to (?:book|get) an? )?(?:taxi|cab|uber|lyft|ride|(?:train )?ticket)`);
 
@@ -85,13 +86,14 @@ export const FOREIGN_TOPIC = defineTerms(`
   weather, forecast, temperature, rain(?:ing|y)?, snow(?:ing)?(?! day), sunny, umbrella, sunset, sunrise, moon, news,
   headlines?, stocks?, exchange rate, prices?, traffic, directions, trains?, e-?mails?, inbox, contacts?,
   phone number, play ?lists?, songs?, music, albums?, radio, podcasts?, audio ?books?, volume, lights?,
-  thermostat, facebook, twitter, instagram, jokes?, recipes?, scores?, time ?zone, world, near (?:me|by|here),
+  thermostat, plugs?, sockets?, favou?rites, facebook, twitter, instagram, jokes?, recipes?, scores?, time ?zone, world, near (?:me|by|here),
   nearby, local, in (?:my |the |this )?(?:town|area|city), tv, netflix, horoscope, lottery, president, playing`);
 
 /** Shows that a question about a time concerns the outside world. */
 export const PUBLIC_HAPPENING = defineTerms(`
   close[sd]?, open(?:s|ing)?(?! house), delivered, delivery, order, food, pizza, takeaway, taxi, bus, sun, released,
-  come out, on air, born, elections?, eclipse, easter, christmas, thanksgiving, daylight, (?:can|should) i`);
+  come out, on air, born, elections?, eclipse, easter, christmas, thanksgiving, daylight, (?:can|should) i,
+  (?:do|are|did) you(?! know| see| remember| have any(?:thing| remind))|your|mean(?:ing)?`);
 
 /** Words that never identify an event, an item or a chore. */
 export const FUNCTION_WORD = defineTerms(`

@@ -35,13 +35,23 @@ function isEventRequest(
   { text, remainder, schedule, isDated, hasForeignTopic }: Sentence,
   today: string,
 ): boolean {
-  if (REMINDER.test(text)) return true;
+  if (REMINDER.test(text)) return isDated || !/^remember (?:that|i)\b/i.test(text);
   if (FOREIGN_REQUEST.test(text)) return false;
   const isStated = COMMAND.test(remainder) || PLAN.test(remainder);
   if (mentionsCalendar(text)) return isStated || (isDated && !hasForeignTopic);
   if (!isDated)
     return isStated && mentionsEvent(text) && !hasForeignTopic && !/\bplay\b/i.test(text);
   if (hasForeignTopic && !mentionsEvent(text) && !(schedule.date && schedule.startTime))
+    return false;
+  // People say "today" in all kinds of remarks, so it needs a second sign of an event.
+  const isMerelyToday =
+    schedule.date === today && !schedule.startTime && !schedule.endDate && !schedule.repeat;
+  if (
+    isMerelyToday &&
+    !COMMAND.test(remainder) &&
+    !mentionsEvent(text) &&
+    !/\b(?:need|have) to\b/i.test(text)
+  )
     return false;
   const isPast = schedule.date !== undefined && (schedule.endDate ?? schedule.date) < today;
   const isAppointment = mentionsEvent(text) && schedule.startTime !== undefined;
