@@ -139,9 +139,9 @@ export const DATE_PHRASES: DatePhrase[] = [
   {
     pattern: compilePattern`\b(?:(?:the rest of )?(this|next|last) month(?:'?s)?|(?:in|during) (${MONTH})\b(?! \d))\b`,
     resolve(today, modifier, name) {
- const { date, endDate } = getNamedMonthDates(today, modifier || name);
- return { date: modifier === 'this' ? today : date, endDate, isPeriod: true };
- },,
+      const { date, endDate } = getNamedMonthDates(today, modifier || name);
+      return { date: modifier === 'this' ? today : date, endDate, isPeriod: true };
+    },
   },
   {
     pattern: compilePattern`\b(?:the )?(?:next|coming) (few|couple(?: of)?|${NUMBER}) (day|week)s\b`,
