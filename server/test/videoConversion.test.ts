@@ -49,12 +49,19 @@ async function generateTruncatedClip(options): Promise<Blob> {
   return clip.slice(0, Math.floor(clip.size * 0.7));
 }
 
+async function generateZeroFilledClip(): Promise<Blob> {
+  const outputArguments = `${H264_ARGUMENTS} -movflags faststart`;
+  const clip = await generateClip({ outputArguments, durationSec: 4 });
+  return new Blob([Buffer.from(await clip.arrayBuffer()).fill(0, Math.floor(clip.size / 2))]);
+}
+
 const REFUSALS = {
   'an MP4 cut before its index': ['video_truncated', () => generateTruncatedClip({})],
   'an MP4 cut after its index': [
     'video_truncated',
     () => generateTruncatedClip({ outputArguments: `${H264_ARGUMENTS} -movflags faststart` }),
   ],
+  'an unfinished download that ends in zeros': ['video_truncated', generateZeroFilledClip],
   'a cut WebM': [
     'video_truncated',
     () => generateTruncatedClip({ outputArguments: WEBM_ARGUMENTS, extension: 'webm' }),
@@ -134,6 +141,14 @@ describe('convertVideo', { concurrency: 2 }, () => {
     });
     const { video, audio } = await convertClip(clip);
     assert.deepEqual([video.codec_name, audio.codec_name], ['h264', 'aac']);
+  });
+
+  test('a Matroska clip whose timestamps start late keeps its own duration', async () => {
+    const outputArguments = `${H264_ARGUMENTS} -output_ts_offset 100`;
+    const { durationSec } = await convertClip(
+      await generateClip({ outputArguments, extension: 'mkv' }),
+    );
+    assert.equal(Math.round(durationSec), 2);
   });
 
   const longClipOptions = { size: '64x36', frameRate: 5, outputArguments: `${H264_ARGUMENTS} -an` };

@@ -14,6 +14,9 @@ const TRUNCATION_PATTERN = /partial file|ended prematurely/;
 /** Picks the most typical of three early frames, which avoids a black first frame. */
 const POSTER_FILTER = 'framestep=8,scale=640:640:force_original_aspect_ratio=decrease,thumbnail=3';
 
+/** Removing optional delimiters parses every packet, which finds damage without decoding. */
+const REMUX_ARGUMENTS = ['-xerror', '-c:v', 'copy', '-bsf:v', 'filter_units=remove_types=9'];
+
 interface Conversion {
   sourcePath: string;
   videoPath: string;
@@ -38,7 +41,7 @@ function writeMp4(
 /** Encoding tolerates flaws that fail a strict remux, such as timestamps that are out of order. */
 async function remuxOrEncode(conversion: Conversion, source: VideoProbe): Promise<ToolResult> {
   if (canCopyVideo(source)) {
-    const remux = await writeMp4(conversion, source, ['-xerror', '-c:v', 'copy']);
+    const remux = await writeMp4(conversion, source, REMUX_ARGUMENTS);
     if (!remux.failed) return remux;
   }
   return writeMp4(conversion, source, buildEncodeArguments(source.video));
@@ -70,10 +73,11 @@ export async function convertVideo(conversion: Conversion): Promise<{ durationSe
   if (failed) throw createVideoError('video_damaged', 'ffmpeg cannot decode the file');
 
   await writePoster(conversion);
-  const { durationSec = 0 } = await probeVideo(videoPath, signal);
+  const { video, durationSec = 0 } = await probeVideo(videoPath, signal);
+  const missingSec = (source.video.duration ?? expectedDurationSec) - (video.duration ?? 0);
   // A shorter output without errors is normal: a screen recording can hold its last frame for long.
-  if (stderr && durationSec < expectedDurationSec - DURATION_TOLERANCE_SECONDS) {
-    throw createVideoError('video_truncated', `only ${durationSec} s of the file can be read`);
+  if (stderr && missingSec > DURATION_TOLERANCE_SECONDS) {
+    throw createVideoError('video_truncated', `the last ${missingSec} s cannot be decoded`);
   }
   if (durationSec > expectedDurationSec + DURATION_TOLERANCE_SECONDS) {
     checkVideoDuration(await measureDurationSec(sourcePath, signal));

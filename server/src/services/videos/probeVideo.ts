@@ -32,7 +32,11 @@ export type Stream = z.infer<typeof streamSchema>;
 
 const probeSchema = z.object({
   streams: z.array(streamSchema),
-  format: z.object({ format_name: z.string(), duration: z.coerce.number().optional() }),
+  format: z.object({
+    format_name: z.string(),
+    start_time: z.coerce.number().default(0),
+    duration: z.coerce.number().optional(),
+  }),
 });
 
 export interface VideoProbe {
@@ -76,10 +80,13 @@ export async function probeVideo(path: string, signal: AbortSignal): Promise<Vid
   if (!video && audio) throw createVideoError('video_sound_only', 'the file has no video stream');
   if (!video?.width || !video.height) throw createOpenError(stderr);
 
+  const containerNames = format.format_name.split(',');
+  // Matroska states its end time as its duration.
+  const startSec = containerNames.includes('matroska') ? format.start_time : 0;
   const durationSec = video.duration
     ? Math.max(video.duration, audio?.duration ?? 0)
-    : format.duration;
-  return { containerNames: format.format_name.split(','), video, audio, durationSec };
+    : format.duration && format.duration - startSec;
+  return { containerNames, video, audio, durationSec };
 }
 
 /** Measures the duration from the packets, for a file whose headers omit or understate it. */
