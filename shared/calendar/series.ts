@@ -73,7 +73,7 @@ export function findSegment({ segments }: Series, originalDate: LocalDate): Segm
 }
 
 /** Returns the pattern of `segment` with the end date of the whole series. */
-export function getSeriesRepeat(series: Series, segment: Segment): Repeat {
+function getSeriesRepeat(series: Series, segment: Segment): Repeat {
   return { ...segment.repeat, until: series.segments.at(-1)?.repeat.until ?? null };
 }
 

@@ -14,7 +14,7 @@ import { buildEventDeletion, buildSeriesRepairs, buildTruncation } from './serie
 const EDIT_SCOPES = ['this', 'following', 'all'] as const;
 export type EditScope = (typeof EDIT_SCOPES)[number];
 
-export interface EditTarget {
+interface EditTarget {
   source: SeriesSource;
   occurrence: Occurrence;
   scope: EditScope;

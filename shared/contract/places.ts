@@ -28,5 +28,5 @@ export const searchPlacesEndpoint = defineEndpoint({
     suggestions: z.array(z.object({ text: z.string(), place: placeSchema })),
   }),
 });
-export type PlaceSearchResult = z.infer<typeof searchPlacesEndpoint.response>;
+type PlaceSearchResult = z.infer<typeof searchPlacesEndpoint.response>;
 export type PlaceSuggestion = PlaceSearchResult['suggestions'][number];

@@ -23,7 +23,7 @@ export function TimeSection({ control }: EventFieldProps) {
   const {
     field: { value: time, onChange },
     formState: { errors },
-  } = useController({ control, name: 'time' });
+  } = useController({ control, name: 'time', rules: { deps: 'repeat' } });
   const [lastTimedTime, setLastTimedTime] = useState(() => createDefaultTime(Date.now(), timeZone));
 
   function setAllDay(isAllDay: boolean) {
