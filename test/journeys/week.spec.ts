@@ -1,5 +1,5 @@
 import { parseEventTime } from '@alcove/dev/eventTime';
-import { createOwner, createPairedDevice, type Account } from '@alcove/dev/server/accounts';
+import { createOwner } from '@alcove/dev/server/accounts';
 import { swipeWeek } from '@alcove/dev/swipeWeek';
 import { writeRecords } from '@alcove/server/services/records/writeRecords';
 import { addDays } from '@alcove/shared/calendar/dates';
@@ -7,30 +7,9 @@ import { toLocalDateTime } from '@alcove/shared/calendar/timeZones';
 import { eventResource } from '@alcove/shared/contract/events';
 import type { Page } from '@playwright/test';
 import { expectNoSeriousViolations } from '../support/accessibility';
-import { test as base, expect } from '../support/fixtures';
 import { openDeviceTab, pressButton, restartOffline } from '../support/phone';
 import { dragBlock, getBox, getEventBlock, liftBlock, tapSlot } from '../support/week';
-
-const ZONE = 'America/New_York';
-const WEDNESDAY = '2026-01-07';
-const NOW = `${WEDNESDAY}T13:00:00-05:00`;
-
-const test = base.extend<{ openWeek: (account: Account, now?: string | number) => Promise<Page> }>({
-  openWeek: ({ server, openPhone }, provide) =>
-    provide(async (account, now = NOW) => {
-      await createPairedDevice(server, account, 'calendar', 'Kitchen');
-      // The phone is a day ahead of the household, whose zone must still rule.
-      const phone = await openPhone(account.session, { timezoneId: 'Asia/Tokyo' });
-      await phone.clock.setSystemTime(now);
-      await phone.reload();
-      await openDeviceTab(phone, 'Kitchen', 'Week');
-      return phone;
-    }),
-});
-
-function createEvent(owner: Account, title: string, date: string, hours: string, fields = {}) {
-  return owner.createRecord('event', { title, time: parseEventTime(date, hours, ZONE), ...fields });
-}
+import { createEvent, expect, test, WEDNESDAY, ZONE } from '../support/weekFixtures';
 
 async function goToDate(phone: Page, date: string): Promise<void> {
   await pressButton(phone, /^Go to date/);
