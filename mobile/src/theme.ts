@@ -58,7 +58,7 @@ export const typography = {
   blockTitle: { fontFamily: fonts.semibold, fontSize: 12 },
   blockTitleCompact: { fontFamily: fonts.semibold, fontSize: 11, letterSpacing: -0.35 },
   blockBadge: { fontFamily: fonts.bold, fontSize: 9 },
-  blockDetail: { fontFamily: fonts.regular, fontSize: 11 },
+  footnote: { fontFamily: fonts.regular, fontSize: 11 },
 } as const;
 
 /** Caps on the system's text size: for text that reflows, and for text inside a fixed shape. */

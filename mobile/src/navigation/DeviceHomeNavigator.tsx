@@ -37,7 +37,7 @@ export function DeviceHomeNavigator({ route }: StackScreenProps<'DeviceHome'>) {
         tabBarAllowFontScaling: false,
         // The negative margin fits five labels on a 320 pt screen.
         tabBarLabelStyle: {
-          ...typography.blockDetail,
+          ...typography.footnote,
           marginHorizontal: -spacing.xs,
           maxWidth: '120%',
         },

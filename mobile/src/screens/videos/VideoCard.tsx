@@ -57,7 +57,7 @@ export function VideoCard({
           )}
           {durationSec !== null && (
             <View style={styles.duration}>
-              {onPreview && <Icon name="play" size={typography.blockDetail.fontSize} />}
+              {onPreview && <Icon name="play" size={typography.footnote.fontSize} />}
               <Text variant="blockTitle" scaling="fixed">
                 {formatDuration(durationSec)}
               </Text>

@@ -41,7 +41,7 @@ const DayHeadersPage = memo(function DayHeadersPage({
         onPress={() => onWidenColumn(isWidened ? null : column)}
         style={[styles.day, columns.getFrame(column)]}
       >
-        <Text variant="blockDetail" color={isToday ? 'accent' : 'secondary'} scaling="fixed">
+        <Text variant="footnote" color={isToday ? 'accent' : 'secondary'} scaling="fixed">
           {formatDate(date, isWidened ? 'weekdayLong' : otherWeekdayStyle)}
         </Text>
         <View style={[styles.disc, isWidened && styles.widenedDisc, isToday && styles.todayDisc]}>

@@ -28,12 +28,7 @@ export function EventBlock({ block, isDragged }: { block: Block; isDragged: bool
   });
 
   const renderDetail = (text: string | undefined) => (
-    <Text
-      variant="blockDetail"
-      scaling="fixed"
-      numberOfLines={1}
-      style={{ color: eventColors.text }}
-    >
+    <Text variant="footnote" scaling="fixed" numberOfLines={1} style={{ color: eventColors.text }}>
       {text}
     </Text>
   );

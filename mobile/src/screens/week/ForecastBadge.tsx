@@ -16,9 +16,9 @@ export function ForecastBadge({ forecast, hasTemperature }: ForecastBadgeProps) 
   const { tempUnit } = useWeekContext();
   return (
     <View testID="forecast" style={styles.badge}>
-      <Icon name={getWeatherIconName(forecast)} size={typography.blockDetail.fontSize} />
+      <Icon name={getWeatherIconName(forecast)} size={typography.footnote.fontSize} />
       {hasTemperature && (
-        <Text variant="blockDetail" scaling="fixed">
+        <Text variant="footnote" scaling="fixed">
           {formatTemperature(forecast.tempC, tempUnit)}
         </Text>
       )}

@@ -26,7 +26,7 @@ export const HourRows = memo(function HourRows({ onPressSlot }: HourRowsProps) {
       }
       style={styles.row}
     >
-      <Text variant="blockDetail" color="secondary" scaling="fixed" style={styles.label}>
+      <Text variant="footnote" color="secondary" scaling="fixed" style={styles.label}>
         {formatShortTime(minutes)}
       </Text>
       <View style={styles.line} />
