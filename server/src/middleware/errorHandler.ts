@@ -2,6 +2,7 @@ import { ApiError } from '@alcove/shared/contract/errors';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { isConnectionError } from '../services/database/connectionErrors';
 
 function describeIssue(issue: z.core.$ZodIssue): string {
   const rule: unknown = issue.code === 'custom' && issue.params?.rule;
@@ -25,13 +26,16 @@ function toApiError(error: unknown): ApiError {
     const code = error.status === 413 ? 'request_too_large' : 'invalid_request';
     return new ApiError(error.status, code, error.message);
   }
+  if (isConnectionError(error)) {
+    return new ApiError(503, 'service_unavailable', 'the database or media store is unavailable');
+  }
   return new ApiError(500, 'internal_error', 'the request failed on the server');
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     const { status, code, message, details } = toApiError(error);
-    if (status === 500) logger.error({ error }, 'request failed');
+    if (status >= 500 && !(error instanceof ApiError)) logger.error({ error }, 'request failed');
     if (response.headersSent) return next(error);
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
     response.status(status).json({ error: { code, message, details } });

@@ -32,7 +32,8 @@ export async function runTransaction<Result>(
     await client.query('commit');
     return result;
   } catch (error) {
-    await client.query('rollback');
+    // A rollback fails only on a lost connection, which the pool discards.
+    await client.query('rollback').catch(() => undefined);
     throw error;
   } finally {
     client.release();

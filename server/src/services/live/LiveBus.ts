@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import { LIVE_CHANNEL, type LiveEnvelope } from './publish';
 
 const RECONNECT_DELAY_MS = 500;
+/** The connection only receives, so the system default would hide a dead peer for two hours. */
+const KEEP_ALIVE_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 interface LiveBusEvents {
   envelope: [LiveEnvelope];
@@ -24,7 +26,7 @@ export class LiveBus extends EventEmitter<LiveBusEvents> {
   }
 
   async connect(): Promise<void> {
-    const client = new Client({ connectionString: this.connectionString, keepAlive: true });
+    const client = new Client({ connectionString: this.connectionString, ...KEEP_ALIVE_OPTIONS });
     this.client = client;
     client.on('error', this.logError);
     // `end` also follows a failed connection attempt.
