@@ -1,4 +1,5 @@
 import { deleteExpiredCodesJob } from './deleteExpiredCodes';
+import { deleteOldCommitsJob } from './deleteOldCommits';
 import { deleteStaleForecastsJob } from './deleteStaleForecasts';
 import type { JobDefinition } from './job';
 import { prepareVideoJob } from './prepareVideo';
@@ -7,6 +8,7 @@ import { scheduleCalendarSyncsJob, syncCalendarsJob } from './syncCalendars';
 
 export const JOBS: readonly JobDefinition[] = [
   deleteExpiredCodesJob,
+  deleteOldCommitsJob,
   deleteStaleForecastsJob,
   prepareVideoJob,
   sweepMediaJob,

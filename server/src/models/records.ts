@@ -53,7 +53,7 @@ export const records = pgTable(
   ],
 );
 
-/** One row per write transaction. It makes operations idempotent and cursors verifiable. */
+/** One row per operation or change of records. It makes retries idempotent and cursors verifiable. */
 export const commits = pgTable(
   'commits',
   {

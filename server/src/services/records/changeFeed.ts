@@ -8,7 +8,10 @@ const PAGE_SIZE = 1000;
 
 type FeedRow = RecordSnapshot & Cursor;
 
-/** Returns undefined when the database does not hold the commit of `cursor`. */
+/**
+ * Returns undefined when `cursor` cannot be found in the database's history. Old commits are
+ * deleted, so the cursor's own record also counts as proof.
+ */
 async function selectFeedRows(database: Database, householdId: string, cursor: Cursor | undefined) {
   const { rows } = await database.$client.query<FeedRow | { id: null }>({
     name: 'select_feed_rows',
@@ -17,7 +20,8 @@ async function selectFeedRows(database: Database, householdId: string, cursor: C
         where household_id = $1 and revision > $2::bigint order by revision limit ${PAGE_SIZE}
       ) page on true
       where households.id = $1 and households.revision >= $2::bigint
-        and ($3::uuid is null or exists (select from commits where id = $3))
+        and ($3::uuid is null or exists (select from commits where id = $3) or exists (
+          select from records where household_id = $1 and revision = $2::bigint and commit_id = $3))
       order by page.revision`,
     values: [householdId, cursor?.revision ?? 0, cursor?.commitId],
   });

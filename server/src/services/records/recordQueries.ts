@@ -20,7 +20,10 @@ interface HouseholdCounters {
   eventCount: number;
 }
 
-/** Locks the household and records `commit`. Returns undefined when the household does not exist. */
+/**
+ * Locks the household, and stores `commit` if it has an `operationKey`. Returns undefined when the
+ * household does not exist.
+ */
 export async function beginCommit({ $client }: Transaction, commit: Commit) {
   const { rows } = await $client.query<HouseholdCounters & { isDuplicate: boolean }>({
     name: 'begin_commit',
@@ -28,9 +31,10 @@ export async function beginCommit({ $client }: Transaction, commit: Commit) {
         select id, revision, event_count from households where id = $1 for no key update),
       inserted as (
         insert into commits (household_id, id, operation_key, actor_id)
-        select id, $2, $3, $4 from household on conflict do nothing returning 1)
+        select id, $2, $3, $4 from household where $3::text is not null
+        on conflict do nothing returning 1)
       select revision, event_count as "eventCount",
-        not exists (select from inserted) as "isDuplicate" from household`,
+        $3 is not null and not exists (select from inserted) as "isDuplicate" from household`,
     values: [commit.householdId, commit.id, commit.operationKey, commit.actorId],
   });
   return rows[0];
@@ -57,7 +61,10 @@ export async function selectRecordRows(
   return rows;
 }
 
-/** Stores `rows`, each under its own revision after `baseRevision`, and notifies the sockets. */
+/**
+ * Stores `rows`, each under its own revision after `baseRevision`, and notifies the sockets. Also
+ * stores `commit`, unless `beginCommit` has.
+ */
 export async function storeRecordRows(
   { $client }: Transaction,
   commit: Commit,
@@ -76,6 +83,8 @@ export async function storeRecordRows(
           as row (resource text, id text, data jsonb, "editStamps" jsonb, revision integer)
         on conflict (household_id, resource, id) do update set commit_id = excluded.commit_id,
           data = excluded.data, edit_stamps = excluded.edit_stamps, revision = excluded.revision),
+      committed as (
+        insert into commits (household_id, id, actor_id) select $1, $2, $7 where $8::text is null),
       advanced as (update households set revision = $4, event_count = $6 where id = $1)
       select pg_notify('${LIVE_CHANNEL}', $5)`,
     values: [
@@ -85,6 +94,8 @@ export async function storeRecordRows(
       revision,
       JSON.stringify(envelope),
       eventCount,
+      commit.actorId,
+      commit.operationKey,
     ],
   });
 }
