@@ -6,6 +6,7 @@ import {
   pairDeviceEndpoint,
   reportDeviceStateEndpoint,
 } from '@alcove/shared/contract/devices';
+import { deleteHouseholdEndpoint } from '@alcove/shared/contract/households';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
@@ -110,4 +111,26 @@ test('a device goes offline when no process renews its heartbeat', async () => {
   await refreshPresence(server.services, []);
 
   assert.equal((await getOnlyDevice(owner)).online, false);
+});
+
+test('a device whose newer connection closed is online again at its next heartbeat', async () => {
+  const owner = await createOwner(server);
+  const wall = await createPairedDevice(server, owner, 'frame');
+  await markDeviceOnline(server.services, { ...wall, connectionId: 'older' });
+  await markDeviceOnline(server.services, { ...wall, connectionId: 'newer' });
+  await markDeviceOffline(server.services, { ...wall, connectionId: 'newer' });
+
+  await refreshPresence(server.services, [{ ...wall, connectionId: 'older' }]);
+
+  assert.equal((await getOnlyDevice(owner)).online, true);
+});
+
+test('a connection closes without an error after its household is deleted', async () => {
+  const owner = await createOwner(server);
+  const wall = await createPairedDevice(server, owner, 'frame');
+  const connection = { ...wall, connectionId: 'socket' };
+  await markDeviceOnline(server.services, connection);
+  await owner.api.call(deleteHouseholdEndpoint, { params: { id: owner.householdId } });
+
+  await assert.doesNotReject(markDeviceOffline(server.services, connection));
 });

@@ -1,13 +1,13 @@
+import { ApiError } from '@alcove/shared/contract/errors';
 import { HEARTBEAT_INTERVAL_MS } from '@alcove/shared/contract/live';
 import { and, eq, inArray, isNotNull, lt } from 'drizzle-orm';
 import { devices } from '../../models/devices';
-import { disconnectSockets } from '../live/publish';
 import { writeRecords } from '../records/writeRecords';
 import type { Services } from '../services';
 
 const STALE_AFTER_MS = HEARTBEAT_INTERVAL_MS * 3;
 
-interface DeviceConnection {
+export interface DeviceConnection {
   id: string;
   householdId: string;
   connectionId: string;
@@ -26,40 +26,58 @@ export function markDeviceOnline(services: Services, connection: DeviceConnectio
   });
 }
 
-/** Does nothing when the device has opened a newer connection. */
-export function markDeviceOffline(
+/** Does nothing when the device has opened a newer connection or its household is deleted. */
+export async function markDeviceOffline(
   services: Services,
   { id, householdId, connectionId }: DeviceConnection,
   lastSeenAt = new Date(services.clock.now()),
 ): Promise<void> {
-  return writeRecords(services, { householdId }, async (writer) => {
-    const { rowCount } = await writer.transaction
-      .update(devices)
-      .set({ connectionId: null })
-      .where(and(eq(devices.id, id), eq(devices.connectionId, connectionId)));
-    if (rowCount === 0) return;
-    const fields = { online: false, lastSeenAt: lastSeenAt.toISOString() };
-    await writer.apply([{ resource: 'device', id, action: 'update', fields }]);
-  });
+  try {
+    await writeRecords(services, { householdId }, async (writer) => {
+      const { rowCount } = await writer.transaction
+        .update(devices)
+        .set({ connectionId: null })
+        .where(and(eq(devices.id, id), eq(devices.connectionId, connectionId)));
+      if (rowCount === 0) return;
+      const fields = { online: false, lastSeenAt: lastSeenAt.toISOString() };
+      await writer.apply([{ resource: 'device', id, action: 'update', fields }]);
+    });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'household_not_found')) throw error;
+  }
 }
 
-/** Renews this process's devices, then marks offline those whose process has stopped renewing. */
-export async function refreshPresence(services: Services, deviceIds: string[]): Promise<void> {
-  const { database, clock } = services;
-  await database
+async function renewHeartbeats(services: Services, connections: DeviceConnection[]): Promise<void> {
+  const deviceIds = connections.map(({ id }) => id);
+  const rows = await services.database
     .update(devices)
-    .set({ heartbeatAt: new Date(clock.now()) })
-    .where(inArray(devices.id, deviceIds));
+    .set({ heartbeatAt: new Date(services.clock.now()) })
+    .where(inArray(devices.id, deviceIds))
+    .returning({ id: devices.id, connectionId: devices.connectionId });
+  // A connected device is marked offline by a database outage, or by closing its second tab.
+  const offlineIds = new Set(rows.filter((row) => !row.connectionId).map(({ id }) => id));
+  for (const connection of connections) {
+    if (offlineIds.has(connection.id)) await markDeviceOnline(services, connection);
+  }
+}
 
-  const isStale = lt(devices.heartbeatAt, new Date(clock.now() - STALE_AFTER_MS));
-  const staleDevices = await database
+async function markStaleDevicesOffline(services: Services): Promise<void> {
+  const isStale = lt(devices.heartbeatAt, new Date(services.clock.now() - STALE_AFTER_MS));
+  const staleDevices = await services.database
     .select()
     .from(devices)
     .where(and(isNotNull(devices.connectionId), isStale));
   for (const { id, householdId, connectionId, heartbeatAt } of staleDevices) {
     if (!householdId || !connectionId || !heartbeatAt) continue;
     await markDeviceOffline(services, { id, householdId, connectionId }, heartbeatAt);
-    // After a database outage the socket can still be open; reconnecting marks it online again.
-    await disconnectSockets(database, householdId, id);
   }
+}
+
+/** Renews this process's devices, then marks offline those whose process has stopped renewing. */
+export async function refreshPresence(
+  services: Services,
+  connections: DeviceConnection[],
+): Promise<void> {
+  await renewHeartbeats(services, connections);
+  await markStaleDevicesOffline(services);
 }

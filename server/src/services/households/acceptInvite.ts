@@ -43,7 +43,8 @@ export function acceptInvite(
   { token, displayName }: { token: string; displayName: string },
 ): Promise<User> {
   return runTransaction(services.database, async (transaction) => {
-    const { householdId } = await getInvite({ ...services, database: transaction }, token);
+    const inviteContext = { database: transaction, clock: services.clock };
+    const { householdId } = await getInvite(inviteContext, token);
     const user = await getUser(transaction, userId);
     if (user.householdId === householdId) return user;
     if (user.householdId) {
@@ -52,6 +53,8 @@ export function acceptInvite(
     }
 
     await writeRecordsInTransaction(services, transaction, { householdId }, async (writer) => {
+      // Removing a member revokes the invites under this lock, so only this check is final.
+      await getInvite(inviteContext, token);
       const { rowCount } = await transaction
         .update(users)
         .set({ householdId })

@@ -9,7 +9,12 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { findCaller, type HouseholdCaller } from '../auth/callers';
-import { markDeviceOffline, markDeviceOnline, refreshPresence } from '../devices/presence';
+import {
+  markDeviceOffline,
+  markDeviceOnline,
+  refreshPresence,
+  type DeviceConnection,
+} from '../devices/presence';
 import type { Services } from '../services';
 import type { LiveEnvelope } from './publish';
 
@@ -25,6 +30,17 @@ interface Connection {
 
 function sendMessage(socket: WebSocket, message: LiveMessage): void {
   socket.send(JSON.stringify(message));
+}
+
+/** Resolves to undefined when the first message is late or is not a credential. */
+function receiveToken(socket: WebSocket): Promise<string | undefined> {
+  return once(socket, 'message', { signal: AbortSignal.timeout(AUTHENTICATION_TIMEOUT_MS) })
+    .then(([data]) => socketCredentialSchema.parse(JSON.parse(String(data))).token)
+    .catch(() => undefined);
+}
+
+function toDeviceConnection({ id: connectionId, caller }: Connection): DeviceConnection {
+  return { id: caller.id, householdId: caller.householdId, connectionId };
 }
 
 /** Holds this process's authenticated sockets and relays live notifications to them. */
@@ -62,35 +78,31 @@ export class SocketServer {
     const closed = new Promise<undefined>((resolve) =>
       socket.once('close', () => resolve(undefined)),
     );
-    const caller = await Promise.race([this.authenticateSocket(socket), closed]);
+    const token = await Promise.race([receiveToken(socket), closed]);
+    if (!token) return;
+    const caller = await this.findHouseholdCaller(token);
     if (!caller) return;
 
     const connection = { id: randomUUID(), socket, caller, isAwaitingPong: false };
-    const presence = {
-      id: caller.id,
-      householdId: caller.householdId,
-      connectionId: connection.id,
-    };
+    const isDevice = caller.role === 'device';
     const connections = this.connectionsByHousehold.get(caller.householdId) ?? new Set();
     this.connectionsByHousehold.set(caller.householdId, connections.add(connection));
     socket.on('pong', () => (connection.isAwaitingPong = false));
     try {
-      if (caller.role === 'device') await markDeviceOnline(this.services, presence);
+      // A revocation that arrived during the first lookup found no connection to close.
+      if ((await this.findHouseholdCaller(token))?.householdId !== caller.householdId) return;
+      if (isDevice) await markDeviceOnline(this.services, toDeviceConnection(connection));
       sendMessage(socket, { type: 'ready', sentAtMs: this.services.clock.now() });
       await closed;
     } finally {
       connections.delete(connection);
       if (connections.size === 0) this.connectionsByHousehold.delete(caller.householdId);
     }
-    if (caller.role === 'device') await markDeviceOffline(this.services, presence);
+    if (isDevice) await markDeviceOffline(this.services, toDeviceConnection(connection));
   }
 
-  private async authenticateSocket(socket: WebSocket): Promise<HouseholdCaller | undefined> {
-    const signal = AbortSignal.timeout(AUTHENTICATION_TIMEOUT_MS);
-    const token = await once(socket, 'message', { signal })
-      .then(([data]) => socketCredentialSchema.parse(JSON.parse(String(data))).token)
-      .catch(() => undefined);
-    const caller = token ? await findCaller(this.services, token) : undefined;
+  private async findHouseholdCaller(token: string): Promise<HouseholdCaller | undefined> {
+    const caller = await findCaller(this.services, token);
     return caller && 'tier' in caller ? caller : undefined;
   }
 
@@ -103,7 +115,7 @@ export class SocketServer {
   }
 
   private sendHeartbeats(): void {
-    const responsiveDeviceIds: string[] = [];
+    const responsiveDevices: DeviceConnection[] = [];
     for (const connection of [...this.connectionsByHousehold.values()].flatMap((set) => [...set])) {
       if (connection.isAwaitingPong) {
         connection.socket.terminate();
@@ -113,9 +125,10 @@ export class SocketServer {
       connection.socket.ping();
       // Browsers hide ping frames from scripts, so clients also need a message.
       sendMessage(connection.socket, { type: 'heartbeat', sentAtMs: this.services.clock.now() });
-      if (connection.caller.role === 'device') responsiveDeviceIds.push(connection.caller.id);
+      if (connection.caller.role === 'device')
+        responsiveDevices.push(toDeviceConnection(connection));
     }
-    this.trackTask(refreshPresence(this.services, responsiveDeviceIds));
+    this.trackTask(refreshPresence(this.services, responsiveDevices));
   }
 
   private terminateSockets(): void {

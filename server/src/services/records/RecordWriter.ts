@@ -6,6 +6,7 @@ import {
   type RecordOf,
   type ResourceName,
 } from '@alcove/shared/contract/resources';
+import { RecordIndex } from '@alcove/shared/sync/RecordIndex';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import { records, type EditStamp } from '../../models/records';
@@ -65,6 +66,11 @@ export class RecordWriter {
     return toRecord(this.getLoadedRow({ resource, id }));
   }
 
+  async getMany(identities: readonly RecordIdentity[]): Promise<RecordIndex> {
+    await this.loadRows(identities);
+    return new RecordIndex(identities.flatMap((identity) => this.getLoadedRow(identity) ?? []));
+  }
+
   async list<R extends ResourceName>(resource: R, filter?: FieldFilter): Promise<RecordOf<R>[]> {
     const { householdId, id, data, editStamps } = records;
     const dataCondition = filter
@@ -95,7 +101,7 @@ export class RecordWriter {
       const matches = transitions.filter(({ resource }) => resource === trigger.resource);
       if (matches.length > 0) await trigger.run(matches, this, edit?.caller);
     }
-    await this.cascadeDeletions(transitions.filter((record) => !this.getLoadedRow(record)?.data));
+    await this.cascadeDeletions(transitions.filter(({ after }) => !after));
   }
 
   /** Fetches, in one query, those of `identities` that are not loaded yet. */

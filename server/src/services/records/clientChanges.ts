@@ -14,6 +14,7 @@ import { hasFeature, type Tier } from '@alcove/shared/contract/tiers';
 import type { HouseholdCaller } from '../auth/callers';
 import type { RecordWriter } from './RecordWriter';
 import { clearReference } from './references';
+import { createHouseholdNotFoundError } from './writeRecords';
 
 function isPermitted(change: UntypedChange, role: HouseholdCaller['role']): boolean {
   const permissions = getResourceDefinition(change.resource).permissions[role] ?? {};
@@ -72,7 +73,13 @@ export async function applyClientChanges(
 ): Promise<void> {
   untrustedChanges.forEach((change) => authorizeChange(change, role, caller.tier));
   const changes = untrustedChanges.map(parseChangeFields);
-  await writer.loadRows([...changes, ...changes.flatMap(listReferencedRecords)]);
+  const author = {
+    resource: caller.role === 'device' ? 'device' : 'member',
+    id: caller.id,
+  } as const;
+  await writer.loadRows([author, ...changes, ...changes.flatMap(listReferencedRecords)]);
+  // The caller may have been removed while the request waited for its body or for the lock.
+  if (!writer.getLoadedRow(author)?.data) throw createHouseholdNotFoundError(writer.householdId);
 
   const creations = new Map(
     changes.filter(isCreation).map((change) => [getRecordKey(change), change]),
