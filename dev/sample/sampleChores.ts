@@ -24,11 +24,11 @@ export async function seedChores({ owner, samId, leoId }: SampleFamily): Promise
     { title: 'Tidy bedroom', assigneeId: leoId, days: [6], points: 5 },
     { title: 'Take out the bins', assigneeId: owner.id, days: [2], points: 2 },
   ];
-  for (const chore of chores) {
-    const choreId = await owner.createRecord('chore', chore);
+  for (const fields of chores) {
+    const chore = { ...fields, id: await owner.createRecord('chore', fields) };
     const doneDates = pastDates
       .filter((date) => chore.days.includes(getWeekday(date)))
       .filter((_, index) => (index + 1) % MISSED_DATE_INTERVAL !== 0);
-    await owner.submitChanges(doneDates.map((date) => buildChoreCheckChange(choreId, date, true)));
+    await owner.submitChanges(doneDates.map((date) => buildChoreCheckChange(chore, date, true)));
   }
 }

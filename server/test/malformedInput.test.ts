@@ -1,6 +1,8 @@
+import { createSolidJpeg, sendPhoto } from '@alcove/dev/media/sendPhoto';
 import { createOwner, createPairedDevice } from '@alcove/dev/server/accounts';
 import { startStandIns } from '@alcove/dev/standIns/startStandIns';
 import { getResourceDefinition, RESOURCE_NAMES } from '@alcove/shared/contract/resources';
+import { buildCaptionChanges } from '@alcove/shared/photos/captions';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
@@ -108,6 +110,10 @@ const place = { name: 'Paris', lat: 48.9, lon: 2.3 };
 const list = { name: 'Shopping', kind: 'shopping' } as const;
 const chore = { title: 'Dishes', assigneeId: owner.id, days: [1], points: 2 };
 const choreId = await owner.createRecord('chore', chore);
+const album = { name: 'Summer', deviceIds: [frame.id] };
+const albumId = await owner.createRecord('album', album);
+const photoId = await sendPhoto(owner, albumId, await createSolidJpeg('teal'));
+await owner.submitChanges(buildCaptionChanges(photoId, 'Beach'));
 
 /** A valid change for each resource that clients write. Those without an `action` are creations. */
 const VALID_CHANGES = {
@@ -147,8 +153,12 @@ const VALID_CHANGES = {
     },
   },
   chore: { fields: chore },
-  choreCheck: { id: `${choreId}_2027-03-01`, fields: { choreId, date: '2027-03-01' } },
-  album: { fields: { name: 'Summer', deviceIds: [frame.id] } },
+  choreCheck: {
+    id: `${choreId}_2027-03-01`,
+    fields: { choreId, date: '2027-03-01', assigneeId: owner.id, points: 2 },
+  },
+  album: { fields: album },
+  photoCaption: { action: 'update', id: photoId, fields: { text: 'Beach day' } },
 };
 
 for (const resource of RESOURCE_NAMES) {

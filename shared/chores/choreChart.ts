@@ -9,6 +9,8 @@ export interface ChoreCell {
   date: LocalDate;
   /** A check stays `done`, and keeps its points, when its weekday is later taken off the chore. */
   status: 'done' | 'due' | 'unscheduled';
+  /** What the check earned, or what a `due` cell would earn. */
+  points: number;
 }
 
 export interface ChoreRow {
@@ -31,38 +33,50 @@ interface ChoreRecords {
   checks: readonly RecordOf<'choreCheck'>[];
 }
 
-function sumPoints(rows: readonly ChoreRow[], status: ChoreCell['status']): number {
-  return rows.reduce(
-    (total, { chore, cells }) =>
-      total + chore.points * cells.filter((cell) => cell.status === status).length,
-    0,
-  );
+function sumPoints(cells: readonly ChoreCell[]): number {
+  return cells.reduce((total, { points }) => total + points, 0);
 }
 
-/** Builds the chart of the week that contains `date`: each member who has chores, by name. */
+function isDone({ status }: ChoreCell): boolean {
+  return status === 'done';
+}
+
+/**
+ * Builds the chart of the week that contains `date`, by member name. A member has a row for each
+ * chore that is theirs now, or that they did that week before it was reassigned.
+ */
 export function buildChoreChart(
   { members, chores, checks }: ChoreRecords,
   date: LocalDate,
 ): MemberChores[] {
   const weekDates = listDates(getWeekRange(date));
-  const checkIds = new Set(checks.map(({ id }) => id));
+  const sortedChores = sortByText(chores, ({ title }) => title);
+  const checksById = new Map(checks.map((check) => [check.id, check]));
 
-  function buildCell(chore: Chore, cellDate: LocalDate): ChoreCell {
-    if (checkIds.has(getChoreCheckId(chore.id, cellDate)))
-      return { date: cellDate, status: 'done' };
-    const isDue = chore.days.includes(getWeekday(cellDate));
-    return { date: cellDate, status: isDue ? 'due' : 'unscheduled' };
+  function buildCell(chore: Chore, memberId: string, cellDate: LocalDate): ChoreCell {
+    const check = checksById.get(getChoreCheckId(chore.id, cellDate));
+    if (check?.assigneeId === memberId) {
+      return { date: cellDate, status: 'done', points: check.points };
+    }
+    const isScheduled = chore.assigneeId === memberId && chore.days.includes(getWeekday(cellDate));
+    return isScheduled && !check
+      ? { date: cellDate, status: 'due', points: chore.points }
+      : { date: cellDate, status: 'unscheduled', points: 0 };
   }
 
-  const allRows = sortByText(chores, ({ title }) => title).map((chore) => ({
-    chore,
-    cells: weekDates.map((cellDate) => buildCell(chore, cellDate)),
-  }));
+  function buildRows(memberId: string): ChoreRow[] {
+    return sortedChores.flatMap((chore) => {
+      const cells = weekDates.map((cellDate) => buildCell(chore, memberId, cellDate));
+      return chore.assigneeId === memberId || cells.some(isDone) ? { chore, cells } : [];
+    });
+  }
+
   return sortByText(members, ({ displayName }) => displayName).flatMap((member) => {
-    const rows = allRows.filter(({ chore }) => chore.assigneeId === member.id);
+    const rows = buildRows(member.id);
     if (rows.length === 0) return [];
-    const earnedPoints = sumPoints(rows, 'done');
-    return { member, rows, earnedPoints, possiblePoints: earnedPoints + sumPoints(rows, 'due') };
+    const cells = rows.flatMap((row) => row.cells);
+    const earnedPoints = sumPoints(cells.filter(isDone));
+    return { member, rows, earnedPoints, possiblePoints: sumPoints(cells) };
   });
 }
 

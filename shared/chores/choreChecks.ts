@@ -1,11 +1,13 @@
 import type { LocalDate } from '../calendar/dates';
 import type { Change } from '../contract/changes';
 import { getChoreCheckId } from '../contract/chores';
+import type { Chore } from './choreChart';
 
-/** Builds the change that checks (`isDone`) or unchecks a chore on `date`. */
-export function buildChoreCheckChange(choreId: string, date: LocalDate, isDone: boolean): Change {
-  const id = getChoreCheckId(choreId, date);
+/** Builds the change that checks (`isDone`) or unchecks `chore` on `date`. */
+export function buildChoreCheckChange(chore: Chore, date: LocalDate, isDone: boolean): Change {
+  const { id: choreId, assigneeId, points } = chore;
+  const target = { resource: 'choreCheck', id: getChoreCheckId(choreId, date) } as const;
   return isDone
-    ? { resource: 'choreCheck', id, action: 'restore', fields: { choreId, date } }
-    : { resource: 'choreCheck', id, action: 'delete' };
+    ? { ...target, action: 'restore', fields: { choreId, date, assigneeId, points } }
+    : { ...target, action: 'delete' };
 }

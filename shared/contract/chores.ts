@@ -21,7 +21,10 @@ const CHECK_PERMISSIONS = { create: true, delete: true };
 
 /** Checking restores the record with the id from `getChoreCheckId`; unchecking deletes it. */
 export const choreCheckResource = defineResource({
-  fields: z.object({ choreId: idSchema, date: dateSchema }),
+  // The assignee and points are copied from the chore, so that editing it leaves past totals alone.
+  fields: choreResource.fields
+    .pick({ assigneeId: true, points: true })
+    .extend({ choreId: idSchema, date: dateSchema }),
   serverFields: z.object({ doneBy: idSchema, doneAt: z.iso.datetime() }),
   initializeServerFields: ({ actorId, editedAtMs }) => ({
     doneBy: actorId,
@@ -30,7 +33,10 @@ export const choreCheckResource = defineResource({
   permissions: { owner: CHECK_PERMISSIONS, member: CHECK_PERMISSIONS, device: CHECK_PERMISSIONS },
   feature: 'chores',
   deviceTypes: DEVICE_TYPES,
-  references: { choreId: { resource: 'chore', onDelete: 'cascade' } },
+  references: {
+    choreId: { resource: 'chore', onDelete: 'cascade' },
+    assigneeId: { resource: 'member', onDelete: 'cascade' },
+  },
 });
 
 export function getChoreCheckId(choreId: string, date: string): string {

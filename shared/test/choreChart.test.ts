@@ -16,26 +16,47 @@ const chores = [
   { id: 'cat', title: 'Feed the cat', assigneeId: 'Leo', days: [1], points: 1 },
 ];
 
-function buildChartWithDishesDone(dates: string[]) {
+/** `laterEdit` changes the chore after it was checked. */
+function buildChartWithDishesDone(dates: string[], laterEdit = {}) {
   const checks = dates.map((date) => ({
     id: getChoreCheckId('dishes', date),
     choreId: 'dishes',
     date,
+    assigneeId: 'Sam',
+    points: 3,
     doneBy: 'Alex',
     doneAt: `${date}T12:00:00Z`,
   }));
-  return buildChoreChart({ members, chores, checks }, '2027-03-03');
+  const editedChores = chores.with(0, { ...chores[0], ...laterEdit });
+  return buildChoreChart({ members, chores: editedChores, checks }, '2027-03-03');
+}
+
+function listTotals(chart) {
+  return chart.map(({ member, earnedPoints, possiblePoints }) => [
+    member.id,
+    earnedPoints,
+    possiblePoints,
+  ]);
 }
 
 test('points go to the assignee, whoever checked the chore', () => {
-  const totals = buildChartWithDishesDone([MONDAY, SUNDAY]).map((entry) => [
-    entry.member.displayName,
-    entry.earnedPoints,
-    entry.possiblePoints,
-  ]);
-  assert.deepEqual(totals, [
+  assert.deepEqual(listTotals(buildChartWithDishesDone([MONDAY, SUNDAY])), [
     ['Leo', 0, 1],
     ['Sam', 6, 8],
+  ]);
+});
+
+test("changing a chore's points changes only what is still to earn", () => {
+  assert.deepEqual(listTotals(buildChartWithDishesDone([MONDAY], { points: 10 })), [
+    ['Leo', 0, 1],
+    ['Sam', 3, 15],
+  ]);
+});
+
+test('reassigning a chore moves only the dates that are not checked', () => {
+  assert.deepEqual(listTotals(buildChartWithDishesDone([MONDAY], { assigneeId: 'Leo' })), [
+    ['Leo', 0, 4],
+    ['Sam', 3, 5],
   ]);
 });
 

@@ -35,7 +35,7 @@ export function ChoresPanel({ entries }: { entries: ReturnType<typeof useTodaysC
               key={chore.id}
               label={chore.title}
               isChecked={isDone}
-              toggleChange={buildChoreCheckChange(chore.id, today, !isDone)}
+              toggleChange={buildChoreCheckChange(chore, today, !isDone)}
             />
           ))}
         </div>

@@ -20,7 +20,7 @@ export function ChoreWeekRow({ chore, cells, today }: ChoreRow & { today: LocalD
 
   function setChecked(date: LocalDate, isDone: boolean) {
     void Haptics.selectionAsync();
-    void submitChanges([buildChoreCheckChange(choreId, date, isDone)]);
+    void submitChanges([buildChoreCheckChange(chore, date, isDone)]);
   }
 
   return (

@@ -77,7 +77,7 @@ async function buildChanges(
     case 'checkItems':
       return action.items.map((item) => buildItemUpdate(item.id, { done: true }));
     case 'checkChore':
-      return [buildChoreCheckChange(action.choreId, action.date, true)];
+      return [buildChoreCheckChange({ ...action.fields, id: action.choreId }, action.date, true)];
   }
 }
 
