@@ -18,7 +18,7 @@ import type { EventTime, Repeat } from '@alcove/shared/contract/events';
 import type { Schedule } from './commands';
 import type { SentenceContext } from './context';
 import { compilePattern } from './vocabulary/terms';
-import { EVENING_ACTIVITY, MORNING_ACTIVITY } from './vocabulary/time';
+import { DAYTIME_ACTIVITY, EVENING_ACTIVITY, MORNING_ACTIVITY } from './vocabulary/time';
 
 export const HALF_DAY_MINUTES = 12 * 60;
 const DEFAULT_DURATION_MINUTES = 60;
@@ -27,6 +27,7 @@ const NEARBY_MINUTES = 3 * 60;
 const NEARBY_DAYS = 3;
 
 const MORNING_TITLE = compilePattern`\b${MORNING_ACTIVITY}\b`;
+const DAYTIME_TITLE = compilePattern`\b${DAYTIME_ACTIVITY}\b`;
 const EVENING_TITLE = compilePattern`\b${EVENING_ACTIVITY}\b`;
 
 export function isScheduleEmpty(schedule: Schedule): boolean {
@@ -54,6 +55,7 @@ function getFirstMorningHour(
   if (dayPart) return dayPart === 'morning' ? 0 : 12;
   if (MORNING_TITLE.test(title)) return 5;
   if (EVENING_TITLE.test(title)) return 10;
+  if (DAYTIME_TITLE.test(title)) return 7;
   const crossesNoon = endTime !== undefined && endTime < startTime;
   return crossesNoon ? 6 : 7.75;
 }

@@ -30,6 +30,8 @@ const REWRITE_RULES: RewriteRule[] = [
   [/^\+ ?|\b(?:(?:how|what) about|would you mind) (?:adding|putting) /i, 'add '],
   [/\b(?:can|could|may) i (?:get|have) /i, 'give me '],
   [/\b(?:can|could) we get /i, 'get '],
+  [/ '?n'? (?=[a-z])/g, ' and '],
+  [/ t[ow]o (?=(?:the|my|our) (?:\S+ )?list)/gi, ' to '],
   [/ +/g, ' '],
 ];
 

@@ -48,7 +48,7 @@ export const PRODUCT = defineTerms(`
 /** Things that people list but that do not suggest the shopping list. */
 export const BELONGING = defineTerms(`
   backpack, blanket, camera, charger, coat, flashlight, hat, jacket, passport, pillow, raincoat, stroller,
-  sweater, swimsuit, underwear, medicine, sunblock, sunhat, hairbrush, tent, umbrella, wallet`);
+  sweater, swimsuit, underwear, pjs, teddy, medicine, sunblock, sunhat, hairbrush, tent, umbrella, wallet`);
 
 /** Pairs of words that name one product although the first could end an item. */
 export const COMPOUND_PRODUCT = defineTerms(`
@@ -59,7 +59,7 @@ export const COMPOUND_PRODUCT = defineTerms(`
   (?:apple|pumpkin|cherry|pecan) pie, (?:rice|carrot|chocolate|coffee|fish) cake, (?:chip|oatmeal|sugar) cookie,
   (?:burger|hamburger|cinnamon) bun, (?:wine|rice) vinegar, (?:corn|flour) tortilla, (?:egg|rice|ramen|chicken) noodle,
   (?:turkey|veggie|beef|pork) (?:burger|bacon|sausage), (?:potato|fruit|egg|tuna) salad, (?:cheese|pepperoni) pizza,
-  (?:coconut|soda) water, (?:ice|coconut) cream, coffee (?:bean|creamer), (?:cherry|grape|plum) tomato, (?:jelly|vanilla) bean,
+  (?:coconut|soda) water, (?:ice|coconut|diaper) cream, coffee (?:bean|creamer), (?:cherry|grape|plum) tomato, (?:jelly|vanilla) bean,
   paper (?:towel|napkin), fruit snack, ginger (?:ale|beer|tea), garlic salt, chill?i pepper, corn syrup, ice tea, egg white,
   apple cider, vitamin \\w, (?:kids|mens|womens|boys|girls|sports|brussels|swiss|christmas|tennis|glasses|arts) \\w+`);
 

@@ -61,6 +61,9 @@ export const DAY_PARTS = {
 export const MORNING_ACTIVITY = defineTerms(`
   breakfast, brunch, morning, wake, get up, alarm, sunrise, coffee, run, jog, bus, drop ?off, drop-off,
   (?:to|for) (?:school|work), stand-?up`);
+export const DAYTIME_ACTIVITY = defineTerms(`
+  dentist, doctor, dr, appointment, appt, surgery, blood, car, oil change, flight, gym, race, 5k,
+  plumber, electrician, delivery, tee time`);
 export const EVENING_ACTIVITY = defineTerms(`
   dinner, supper, night, evening, drinks, movies?, cinema, concert, bed, bedtime, sleepover, pub, bar,
   book club, fireworks, theat(?:er|re), poker, karaoke, trivia, babysitter, sitter, reservation, party,

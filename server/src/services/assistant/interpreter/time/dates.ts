@@ -97,21 +97,29 @@ function isPartOfName(text: string, { index, text: phrase }: ParsedResult): bool
   );
 }
 
+function scoreResult(text: string, result: ParsedResult): number {
+  const followingText = text.slice(result.index + result.text.length);
+  // Each sign outweighs all those after it.
+  const signs = [
+    !isPartOfName(text, result),
+    !result.tags().has(PERIOD_TAG),
+    result.start.isCertain('day') || /^on /i.test(result.text),
+    /^[ ,]*(?:\n|$)/.test(followingText),
+  ];
+  return signs.reduce((score, sign) => score * 2 + Number(sign), 0);
+}
+
 /** Extracts the likeliest date or range. In "Sunday school picnic on Saturday" that is Saturday. */
 export function extractDates(
   text: string,
   { today, locale }: SentenceContext,
 ): Extraction<Schedule> {
   const chrono = getLocaleConventions({ locale }).isDayFirst ? dayFirstChrono : monthFirstChrono;
-  const scoreResult = (result: ParsedResult) =>
-    Number(!isPartOfName(text, result)) * 4 +
-    Number(!result.tags().has(PERIOD_TAG)) * 2 +
-    Number(result.start.isCertain('day') || /^on /i.test(result.text));
   const [best] = chrono
     .parse(text, new Date(`${today}T11:00`), { forwardDate: true })
     // "Two days before the party" counts from an event, not from today.
     .filter((result) => !/\b(?:before|after)$/i.test(result.text))
-    .sort((first, second) => scoreResult(second) - scoreResult(first));
+    .sort((first, second) => scoreResult(text, second) - scoreResult(text, first));
 
   if (!best) {
     // "February 30" is treated as a period, so the reply asks for the day.

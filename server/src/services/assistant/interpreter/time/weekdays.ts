@@ -11,7 +11,7 @@ const WEEKDAY_GROUPS = Object.entries({
 
 const SPAN_SEPARATOR = `(?: ?- ?| ${RANGE_WORD} )`;
 const TERM = `(?<!\\b(?:dr|mr|mrs|ms)\\.? )(?:${WEEKDAY}s?(?:${SPAN_SEPARATOR}${WEEKDAY}s?)?|${WEEKDAY_GROUPS.map(({ terms }) => terms).join('|')})\\b`;
-const TERM_LIST = `${TERM}(?:(?:,? (?:and |& |\\+ )?(?:on |every )?|[,/&+])${TERM})*`;
+const TERM_LIST = `${TERM}(?:(?:,? (?:and on |and |& |\\+ )?(?:every )?|[,/&+])${TERM})*`;
 const EXCEPTION = ',? (?:except|but not|but|apart from|other than)(?: on| for)? ';
 
 /** Matches "Mon, Wed and Fri", "Monday to Thursday", "weekends" or "every day except Sunday". */
