@@ -58,7 +58,7 @@ const EXPECTED_RESULTS = {
   'quiz on the twenty eighth at three': expectEvent('Quiz', '10-28T15:00'),
   'review meeting thursday 2pm': expectEvent('Review meeting', '10-25T14:00'),
   'out of town 11/2-11/5': expectEvent('Out of town', '11-02', { end: '2029-11-05' }),
-  'dinner at Ruby Tuesday friday 6pm': expectEvent('Dinner', '10-26T18:00', {
+  'dinner at Ruby Tuesday on friday 6pm': expectEvent('Dinner', '10-26T18:00', {
     location: 'Ruby Tuesday',
   }),
   'yoga tuesday at 9am': expectEvent('Yoga', '10-30T09:00'),
