@@ -11,8 +11,8 @@ function toLocalTimes({ allDay, start, end }: EventTime, timeZone: string) {
 }
 
 /** Reduces a reply to its kind or its first card, with times local to `timeZone`. */
-export function summarizeReply({ kind, proposals }: AssistantReply, timeZone: string) {
-  const action = proposals[0]?.action;
+export function summarizeReply({ kind, proposedAction }: AssistantReply, timeZone: string) {
+  const action = proposedAction?.cards[0]?.action;
   switch (action?.kind) {
     case 'event': {
       const { title, time, repeat, location } = action.fields;

@@ -25,7 +25,7 @@ function createReply(...proposalIds: string[]): AssistantReply {
     kind: 'proposal',
     text: 'Add it?',
     choices: [],
-    proposals: proposalIds.map((id) => createProposal(id)),
+    proposedAction: { cards: proposalIds.map((id) => createProposal(id)) },
   };
 }
 

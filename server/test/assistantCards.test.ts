@@ -113,7 +113,7 @@ test('a wall confirms its own card although it cannot create records', async () 
   const { owner, wall } = await createHousehold();
   const frame = createAssistantClient(wall, wall.id);
   const { reply } = await frame.sendMessage('add milk');
-  await frame.decideProposal(reply.proposals[0].id, 'confirm');
+  await frame.decideProposal(reply.proposedAction.cards[0].id, 'confirm');
   assert.equal((await listRecords(owner, 'listItem'))[0].text, 'Milk');
 });
 
@@ -122,7 +122,7 @@ test('a wall’s confirmed check is recorded under the device', async () => {
   await confirmRequest('Maya dishes daily 2 points');
   const frame = createAssistantClient(wall, wall.id);
   const { reply } = await frame.sendMessage('tick off the dishes');
-  await frame.decideProposal(reply.proposals[0].id, 'confirm');
+  await frame.decideProposal(reply.proposedAction.cards[0].id, 'confirm');
   assert.equal((await listRecords(owner, 'choreCheck'))[0].doneBy, wall.id);
 });
 

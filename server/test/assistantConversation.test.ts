@@ -14,9 +14,9 @@ const createHousehold = () => createAssistantHousehold(server);
 
 test('one message can give two cards', async () => {
   const { getReply } = await createHousehold();
-  const { proposals } = await getReply('Add milk and book the dentist Friday at 3');
+  const { proposedAction } = await getReply('Add milk and book the dentist Friday at 3');
   assert.deepEqual(
-    proposals.map(({ action }) => action.kind),
+    proposedAction.cards.map(({ action }) => action.kind),
     ['listItems', 'event'],
   );
 });
@@ -32,7 +32,7 @@ test('a correction replaces the open card and keeps its other parts', async () =
   const first = await getProposal('dentist Friday at 3 for 30 minutes');
   const { reply, closedProposals } = await sendMessage('make it 4pm');
   assert.deepEqual(closedProposals, [{ ...first, status: 'replaced' }]);
-  assert.deepEqual(reply.proposals[0].action.fields.time, {
+  assert.deepEqual(reply.proposedAction.cards[0].action.fields.time, {
     allDay: false,
     start: '2029-10-26T20:00:00.000Z',
     end: '2029-10-26T20:30:00.000Z',
@@ -87,14 +87,14 @@ test('a message does not continue another member’s card', async () => {
   const { owner, wall, getReply } = await createHousehold();
   await getReply('dentist Friday at 3');
   const other = createAssistantClient(await createMember(server, owner), wall.id);
-  assert.deepEqual((await other.sendMessage('make it 4pm')).reply.proposals, []);
+  assert.deepEqual((await other.sendMessage('make it 4pm')).reply.proposedAction, undefined);
 });
 
 test('a message does not continue a card from an hour ago', async () => {
   const { getReply } = await createHousehold();
   await getReply('dentist Friday at 3');
   server.clock.advanceTime(HOUR_MS);
-  assert.deepEqual((await getReply('make it 4pm')).proposals, []);
+  assert.deepEqual((await getReply('make it 4pm')).proposedAction, undefined);
 });
 
 test('several matching events are offered as choices', async () => {

@@ -23,6 +23,8 @@ const occurrenceShape = {
   title: z.string(),
   time: eventTimeSchema,
   isRepeating: z.boolean(),
+  /** The action also applies to every later occurrence of the series. */
+  includesFollowing: z.boolean().optional(),
 };
 
 /** What Confirm will write, together with the names that its card displays. */
@@ -82,11 +84,12 @@ export type Proposal = z.infer<typeof proposalSchema>;
 const replySchema = z.object({
   /** `clarify` asks for a missing part; `none` means that there is nothing to do. */
   kind: z.enum(['proposal', 'answer', 'clarify', 'none']),
-  /** Plain text. It begins with one line for each proposal, which reads its card aloud. */
+  /** Plain text. It begins with one line for each card, which reads that card aloud. */
   text: z.string(),
   /** Suggested next messages. */
   choices: z.array(z.string()),
-  proposals: z.array(proposalSchema),
+  /** What the message asks to write. Each request in it has a card, which is decided separately. */
+  proposedAction: z.object({ cards: z.array(proposalSchema).min(1) }).optional(),
 });
 export type AssistantReply = z.infer<typeof replySchema>;
 

@@ -13,4 +13,5 @@ export type LiveMessage =
   | { type: 'heartbeat'; sentAtMs: number }
   | { type: 'revision'; revision: number }
   | { type: 'entitlement' }
+  | { type: 'assistantHistory'; deviceId: string }
   | PlaybackMessage;

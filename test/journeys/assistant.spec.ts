@@ -133,6 +133,18 @@ test('Stop ends the wait for a reply', async ({ phone, standIns }) => {
   await expect(phone.getByText('Stopped before the reply came.')).toBeVisible();
 });
 
+test('a message and a confirmation from another phone appear without a reload', async ({
+  phone,
+  owner,
+  deviceId,
+}) => {
+  const otherPhone = createAssistantClient(owner, deviceId);
+  const { reply } = await otherPhone.sendMessage('add milk');
+  await expect(phone.getByTestId('proposalCard')).toContainText('Milk');
+  await otherPhone.decideProposal(reply.proposedAction.cards[0].id, 'confirm');
+  await expect(phone.getByTestId('proposalCard')).toContainText('Done');
+});
+
 test('history loads older pages on scrolling and can be cleared', async ({
   phone,
   owner,
@@ -141,8 +153,6 @@ test('history loads older pages on scrolling and can be cleared', async ({
   const otherPhone = createAssistantClient(owner, deviceId);
   for (const text of ['add quinces to shopping', ...Array(21).fill('thanks')])
     await otherPhone.sendMessage(text);
-  await phone.getByRole('tab', { name: 'Settings' }).click();
-  await phone.getByRole('tab', { name: 'Assistant' }).click();
   await expect(async () => {
     await phone.getByRole('log').evaluate((log) => (log.scrollTop = log.scrollHeight));
     await expect(phone.getByTestId('proposalCard')).toContainText('Quinces', { timeout: 500 });

@@ -26,7 +26,8 @@ export interface ConversationServices {
   decideProposal(id: string, decision: Decision): Promise<Proposal>;
 }
 
-interface ConversationState extends Omit<AssistantReply, 'kind'> {
+interface ConversationState extends Pick<AssistantReply, 'text' | 'choices'> {
+  proposals: Proposal[];
   phase: Phase;
   transcript: string;
 }
@@ -75,7 +76,8 @@ export class Conversation {
     const signal = this.startStep({ ...IDLE_STATE, phase: 'thinking', transcript });
     if (command) return this.closeAfterReading(this.services.runCommand(command));
     try {
-      const { kind, text, choices, proposals } = await this.services.sendMessage(transcript);
+      const { kind, text, choices, proposedAction } = await this.services.sendMessage(transcript);
+      const proposals = proposedAction?.cards ?? [];
       if (!signal.aborted) await this.answer(text, { choices, proposals }, kind === 'clarify');
     } catch (error) {
       if (!signal.aborted) await this.answer(describeError(error));

@@ -15,7 +15,7 @@ export const assistantMessages = pgTable(
     id: text().notNull(),
     authorId: text().notNull(),
     text: text().notNull(),
-    reply: jsonb().$type<Omit<AssistantReply, 'proposals'>>().notNull(),
+    reply: jsonb().$type<Omit<AssistantReply, 'proposedAction'>>().notNull(),
     /** What the author's next message may continue. It is validated on reading, and short-lived. */
     topics: jsonb().notNull(),
     /** The version of the JSON in this row and in its proposals. */

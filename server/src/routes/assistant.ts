@@ -34,7 +34,7 @@ export function createAssistantRoutes(services: Services): Route[] {
     }),
     defineRoute(clearMessagesEndpoint, async ({ caller, query }) => {
       await checkDevice(caller.householdId, query.deviceId);
-      await clearHistory(database, query.deviceId);
+      await clearHistory(database, caller.householdId, query.deviceId);
     }),
     ...(['confirm', 'cancel', 'undo'] as const).map((decision) =>
       defineRoute(PROPOSAL_ENDPOINTS[decision], ({ caller, params }) =>

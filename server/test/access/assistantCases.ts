@@ -27,7 +27,7 @@ export const ACCESS_CASES: AccessCase[] = [
     endpoint,
     async buildRequest({ owner, wall }) {
       const { reply } = await createAssistantClient(owner, wall.id).sendMessage('buy milk');
-      return { params: { id: reply.proposals[0].id } };
+      return { params: { id: reply.proposedAction.cards[0].id } };
     },
     expectedStatuses: [401, 200, 403, 404],
   })),

@@ -34,7 +34,8 @@ export async function createAssistantHousehold(server: DevServer, locale?: strin
   }
   const getSummary = async (...texts: string[]) =>
     summarizeReply(await getReply(...texts), TIME_ZONE);
-  const getProposal = async (...texts: string[]) => (await getReply(...texts)).proposals[0];
+  const getProposal = async (...texts: string[]) =>
+    (await getReply(...texts)).proposedAction.cards[0];
   const confirmRequest = async (text: string) =>
     client.decideProposal((await getProposal(text)).id, 'confirm');
 

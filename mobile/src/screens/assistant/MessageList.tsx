@@ -40,7 +40,11 @@ export function MessageList({ deviceId, sender, onChoose, onDecide }: MessageLis
   const userId = useSessionStore(({ session }) => session?.user.id);
   const listRef = useRef<FlatList<AssistantMessage>>(null);
   const [isScrolledAway, setIsScrolledAway] = useState(false);
-  const { unansweredMessages, isWaiting } = sender;
+  const { isWaiting } = sender;
+  // A reload can deliver a reply before its own response does, or although that response was lost.
+  const unansweredMessages = sender.unansweredMessages.filter(
+    ({ id }) => !messages.some((message) => message.id === id),
+  );
 
   useEffect(() => {
     if (isWaiting) listRef.current?.scrollToOffset({ offset: 0, animated: false });

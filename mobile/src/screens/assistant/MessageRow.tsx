@@ -1,3 +1,4 @@
+import { listProposals } from '@alcove/shared/assistant/replies';
 import type { AssistantMessage } from '@alcove/shared/contract/assistant';
 import { useRecord } from '@alcove/shared/react/syncHooks';
 import { memo } from 'react';
@@ -21,8 +22,9 @@ export const MessageRow = memo(function MessageRow({
   const isOwn = useSessionStore(({ session }) => session?.user.id === authorId);
   const member = useRecord('member', authorId);
   const device = useRecord('device', authorId);
+  const proposals = listProposals(reply);
   // The first lines only read the cards aloud.
-  const lines = reply.text.split('\n').slice(reply.proposals.length);
+  const lines = reply.text.split('\n').slice(proposals.length);
 
   return (
     <View style={styles.row}>
@@ -30,7 +32,7 @@ export const MessageRow = memo(function MessageRow({
         text={text}
         authorName={isOwn ? undefined : (member?.displayName ?? device?.name)}
       />
-      {reply.proposals.map((proposal) => (
+      {proposals.map((proposal) => (
         <ProposalCard key={proposal.id} proposal={proposal} {...cardProps} />
       ))}
       {lines.length > 0 && (

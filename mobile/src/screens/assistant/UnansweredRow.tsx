@@ -4,7 +4,8 @@ import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { colors, spacing } from '../../theme';
 import { ReplyBubble, RequestBubble } from './Bubble';
-import type { MessageSender, UnansweredMessage } from './useMessageSender';
+import type { MessageSender } from './useMessageSender';
+import type { UnansweredMessage } from './useUnansweredMessages';
 
 export function UnansweredRow({
   message,

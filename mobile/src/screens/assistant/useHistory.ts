@@ -1,3 +1,4 @@
+import { attachProposals, listProposals } from '@alcove/shared/assistant/replies';
 import {
   clearMessagesEndpoint,
   listMessagesEndpoint,
@@ -5,13 +6,16 @@ import {
   type Proposal,
 } from '@alcove/shared/contract/assistant';
 import type { ResponseBody } from '@alcove/shared/contract/endpoint';
+import { useSyncClient } from '@alcove/shared/react/syncHooks';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   useMutation,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useApi } from '../../api/ApiProvider';
 import { showError } from '../../api/showError';
 
@@ -21,9 +25,30 @@ function getQueryKey(deviceId: string) {
   return ['assistantHistory', deviceId];
 }
 
-/** Returns the device's messages, newest first. They reload whenever the screen regains focus. */
+/** A load that is under way may have been answered before the latest change, so it is restarted. */
+function reloadHistory(queryClient: QueryClient, deviceId: string): void {
+  const queryKey = getQueryKey(deviceId);
+  void queryClient
+    .cancelQueries({ queryKey })
+    .then(() => queryClient.invalidateQueries({ queryKey }));
+}
+
+/** Returns the device's messages, newest first. They reload on focus and whenever they change. */
 export function useHistory(deviceId: string) {
   const api = useApi();
+  const syncClient = useSyncClient();
+  const queryClient = useQueryClient();
+
+  useEffect(
+    () =>
+      syncClient.subscribeToMessages((message) => {
+        const hasChanged = message.type === 'assistantHistory' && message.deviceId === deviceId;
+        // `ready` follows a reconnection, during which a change may have been missed.
+        if (hasChanged || message.type === 'ready') reloadHistory(queryClient, deviceId);
+      }),
+    [syncClient, queryClient, deviceId],
+  );
+
   return useInfiniteQuery({
     queryKey: getQueryKey(deviceId),
     queryFn: ({ pageParam, signal }) =>
@@ -64,12 +89,7 @@ export function useHistoryCache(deviceId: string) {
           })),
         },
     );
-    // A load that is under way may have been answered before this change, so it is restarted.
-    if (!data || queryClient.isFetching({ queryKey }) > 0) {
-      void queryClient
-        .cancelQueries({ queryKey })
-        .then(() => queryClient.invalidateQueries({ queryKey }));
-    }
+    if (!data || queryClient.isFetching({ queryKey }) > 0) reloadHistory(queryClient, deviceId);
   }
 
   function addMessage(message: AssistantMessage): void {
@@ -82,10 +102,10 @@ export function useHistoryCache(deviceId: string) {
   function updateProposal(updated: Proposal): void {
     updatePages((messages) =>
       messages.map(({ reply, ...message }) => {
-        const proposals = reply.proposals.map((proposal) =>
+        const proposals = listProposals(reply).map((proposal) =>
           proposal.id === updated.id ? updated : proposal,
         );
-        return { ...message, reply: { ...reply, proposals } };
+        return { ...message, reply: attachProposals(reply, proposals) };
       }),
     );
   }

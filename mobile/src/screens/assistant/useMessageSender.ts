@@ -1,7 +1,7 @@
+import { listProposals } from '@alcove/shared/assistant/replies';
 import { parseSpokenDecision } from '@alcove/shared/assistant/spokenDecision';
 import { sendMessageEndpoint } from '@alcove/shared/contract/assistant';
 import { useSyncClient } from '@alcove/shared/react/syncHooks';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPaywallForError, useApi } from '../../api/ApiProvider';
 import { describeError } from '../../api/describeError';
@@ -9,18 +9,10 @@ import { localeSettings } from '../../locales/formatting';
 import { useSessionStore } from '../../store/sessionStore';
 import { useHistoryCache } from './useHistory';
 import { useProposalDecision } from './useProposalDecision';
+import { useUnansweredMessages, type UnansweredMessage } from './useUnansweredMessages';
 
 /** Longer than the server ever waits for a language model. */
 const REPLY_TIMEOUT_MS = 65_000;
-
-/** A message that has no reply yet. It keeps its id when resent, so it is stored only once. */
-export interface UnansweredMessage {
-  id: string;
-  text: string;
-  request: AbortController;
-  /** Why no reply came. Undefined while waiting. */
-  failure?: string;
-}
 
 export interface SpokenResponse {
   text: string;
@@ -36,14 +28,7 @@ export function useMessageSender(deviceId: string) {
   const userId = useSessionStore(({ session }) => session?.user.id);
   const history = useHistoryCache(deviceId);
   const { mutateAsync: decideProposal } = useProposalDecision(deviceId);
-  const [unansweredMessages, setUnansweredMessages] = useState<UnansweredMessage[]>([]);
-
-  function replaceUnanswered(id: string, ...replacement: UnansweredMessage[]): void {
-    setUnansweredMessages((messages) => [
-      ...messages.filter((message) => message.id !== id),
-      ...replacement,
-    ]);
-  }
+  const { unansweredMessages, replaceUnanswered } = useUnansweredMessages(deviceId);
 
   async function sendMessage(text: string, id = createId()): Promise<SpokenResponse> {
     const request = new AbortController();
@@ -73,7 +58,9 @@ export function useMessageSender(deviceId: string) {
   async function submitText(text: string): Promise<SpokenResponse> {
     const decision = parseSpokenDecision(text);
     const latest = history.getLatestMessage();
-    const openProposals = latest?.reply.proposals.filter(({ status }) => status === 'open') ?? [];
+    const openProposals = latest
+      ? listProposals(latest.reply).filter(({ status }) => status === 'open')
+      : [];
     if (!decision || latest?.authorId !== userId || openProposals.length === 0)
       return sendMessage(text);
     try {

@@ -1,3 +1,4 @@
+import { attachProposals } from '@alcove/shared/assistant/replies';
 import {
   PROPOSAL_ID_PREFIX,
   type AssistantReply,
@@ -60,7 +61,7 @@ function combineOutcomes(outcomes: Outcome[]): Omit<Turn, 'closure'> {
     .map((outcome) => outcome.text)
     .join('\n');
   const choices = outcomes.findLast((outcome) => outcome.choices)?.choices ?? [];
-  return { reply: { kind, text, choices, proposals }, topics };
+  return { reply: attachProposals({ kind, text, choices }, proposals), topics };
 }
 
 /** Replies to one message: the interpreter first, then the language model. It writes nothing. */

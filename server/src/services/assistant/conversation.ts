@@ -1,3 +1,4 @@
+import { listProposals } from '@alcove/shared/assistant/replies';
 import { MINUTE_MS } from '@alcove/shared/calendar/dates';
 import { toLocalDateTime } from '@alcove/shared/calendar/timeZones';
 import type {
@@ -14,7 +15,7 @@ import type { Database } from '../database/database';
 import type { Services } from '../services';
 import { topicSchema, type Topic } from './commands';
 import { composeReply, type Turn } from './composeReply';
-import { readMessage } from './history';
+import { publishHistoryChange, readMessage } from './history';
 import { getLocaleConventions } from './locales';
 import type { LanguageModel } from './model/languageModel';
 
@@ -94,7 +95,7 @@ async function storeTurn(
   message: AssistantMessage,
   { topics, closure }: Turn,
 ) {
-  const { proposals, ...reply } = message.reply;
+  const { proposedAction: _proposedAction, ...reply } = message.reply;
   const { rows } = await database.$client.query<{ closedProposals: Proposal[] }>({
     name: 'insert_assistant_message',
     text: `with message as (
@@ -115,7 +116,7 @@ async function storeTurn(
       message.authorId,
       message.text,
       message.createdAt,
-      ...[reply, topics, proposals].map((value) => JSON.stringify(value)),
+      ...[reply, topics, listProposals(message.reply)].map((value) => JSON.stringify(value)),
       closure.proposalIds,
       closure.status,
     ],
@@ -161,6 +162,8 @@ export async function sendMessage(
     reply: turn.reply,
   };
   const closedProposals = await storeTurn(database, deviceId, message, turn);
-  if (closedProposals) return { ...message, closedProposals };
-  return { ...(await readMessage(database, deviceId, id)), closedProposals: [] };
+  if (!closedProposals)
+    return { ...(await readMessage(database, deviceId, id)), closedProposals: [] };
+  await publishHistoryChange(database, householdId, deviceId);
+  return { ...message, closedProposals };
 }

@@ -1,12 +1,14 @@
+import { attachProposals } from '@alcove/shared/assistant/replies';
 import type { AssistantMessage } from '@alcove/shared/contract/assistant';
 import { createNotFoundError } from '@alcove/shared/contract/errors';
 import { and, desc, eq, inArray, lt } from 'drizzle-orm';
 import { assistantMessages, assistantProposals } from '../../models/assistant';
-import type { Database } from '../database/database';
+import type { Database, Queryable } from '../database/database';
+import { publishMessage } from '../live/publish';
 
 const PAGE_SIZE = 20;
 
-async function attachProposals(
+async function buildMessages(
   database: Database,
   rows: (typeof assistantMessages.$inferSelect)[],
 ): Promise<AssistantMessage[]> {
@@ -29,7 +31,7 @@ async function attachProposals(
       authorId,
       text,
       createdAt: createdAt.toISOString(),
-      reply: { ...reply, proposals },
+      reply: attachProposals(reply, proposals),
     };
   });
 }
@@ -43,7 +45,7 @@ export async function readMessage(
     .select()
     .from(assistantMessages)
     .where(and(eq(assistantMessages.deviceId, deviceId), eq(assistantMessages.id, id)));
-  const [message] = await attachProposals(database, rows);
+  const [message] = await buildMessages(database, rows);
   if (!message) throw createNotFoundError('message', id);
   return message;
 }
@@ -60,11 +62,25 @@ export async function readHistoryPage(
     .orderBy(desc(assistantMessages.sequence))
     .limit(PAGE_SIZE);
   return {
-    messages: await attachProposals(database, rows),
+    messages: await buildMessages(database, rows),
     nextCursor: rows[PAGE_SIZE - 1]?.sequence ?? null,
   };
 }
 
-export async function clearHistory(database: Database, deviceId: string): Promise<void> {
+/** Tells the household's phones to reload the history of `deviceId`. */
+export function publishHistoryChange(
+  database: Queryable,
+  householdId: string,
+  deviceId: string,
+): Promise<void> {
+  return publishMessage(database, householdId, { type: 'assistantHistory', deviceId });
+}
+
+export async function clearHistory(
+  database: Database,
+  householdId: string,
+  deviceId: string,
+): Promise<void> {
   await database.delete(assistantMessages).where(eq(assistantMessages.deviceId, deviceId));
+  await publishHistoryChange(database, householdId, deviceId);
 }

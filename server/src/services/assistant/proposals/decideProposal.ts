@@ -9,6 +9,7 @@ import { applyClientChanges } from '../../records/clientChanges';
 import type { RecordWriter } from '../../records/RecordWriter';
 import { writeRecords } from '../../records/writeRecords';
 import type { Services } from '../../services';
+import { publishHistoryChange } from '../history';
 import { buildActionChanges } from './actionChanges';
 
 type ProposalRow = typeof assistantProposals.$inferSelect;
@@ -25,9 +26,13 @@ async function lockProposal(
   { transaction }: RecordWriter,
   caller: HouseholdCaller,
   id: string,
-): Promise<ProposalRow> {
+): Promise<{ proposal: ProposalRow; deviceId: string }> {
   const [row] = await transaction
-    .select({ proposal: assistantProposals, authorId: assistantMessages.authorId })
+    .select({
+      proposal: assistantProposals,
+      authorId: assistantMessages.authorId,
+      deviceId: devices.id,
+    })
     .from(assistantProposals)
     .innerJoin(
       assistantMessages,
@@ -40,7 +45,7 @@ async function lockProposal(
   if (caller.role === 'device' && row.authorId !== caller.id) {
     throw createForbiddenError(`device ${caller.id} did not request proposal ${id}`);
   }
-  return row.proposal;
+  return row;
 }
 
 async function applyDecision(
@@ -73,12 +78,13 @@ export function decideProposal(
     services,
     { householdId: caller.householdId, actorId: caller.id },
     async (writer) => {
-      const proposal = await lockProposal(writer, caller, id);
+      const { proposal, deviceId } = await lockProposal(writer, caller, id);
       const result = await applyDecision(decision, proposal, writer, caller);
       await writer.transaction
         .update(assistantProposals)
         .set(result)
         .where(eq(assistantProposals.id, id));
+      await publishHistoryChange(writer.transaction, caller.householdId, deviceId);
       return { id, status: result.status, action: proposal.action };
     },
   );
