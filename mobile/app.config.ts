@@ -28,11 +28,24 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, googleServicesFile: iosFirebaseFile },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    googleServicesFile: iosFirebaseFile,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Alcove connects to your household’s server when it is on your home network.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: androidFirebaseFile,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
+    // Expo's template and expo-media-library declare these, and the app never requests them.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+    ],
   },
   plugins: [
     ...firebasePlugins,
