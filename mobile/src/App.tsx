@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { z } from 'zod';
+import { startTokenRevocation } from './api/signOut';
 import { CrashBoundary } from './components/CrashBoundary';
 import { useStoredSession } from './hooks/useStoredSession';
 import { describeValidationIssue } from './locales/validationMessages';
@@ -31,6 +32,7 @@ export function App({ services }: { services: AppServices }) {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
   useEffect(() => subscribeToInviteLinks(), []);
+  useEffect(() => startTokenRevocation(services), [services]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,20 +1,22 @@
 import { useSyncClient, useSyncStatus } from '@alcove/shared/react/syncHooks';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { signOut } from '../../api/signOut';
 import { FormGroup } from '../../components/FormGroup';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useIsOwner } from '../../hooks/useIsOwner';
+import { useServices } from '../../services/services';
 import { useSessionStore } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 import { useUploadQueue } from '../../uploads/UploadProvider';
-import { deleteAccount, signOut } from './accountActions';
 import { ActionRow } from './ActionRow';
+import { deleteAccount } from './deleteAccount';
 import { useConfirmedAction } from './useConfirmedAction';
 import { useIsHouseholdShared } from './useIsHouseholdShared';
 
 function SignOutRow() {
   const { t } = useTranslation('household', { keyPrefix: 'signOut' });
-  const { api } = useSyncClient();
+  const services = useServices();
   const confirm = useConfirm();
   const email = useSessionStore((state) => state.session?.user.email);
   const changeCount = useSyncStatus((status) => status.pendingCount + status.failedEntries.length);
@@ -27,7 +29,7 @@ function SignOutRow() {
     ].filter(Boolean);
     const message = [...warnings, t('consequence')].join(' ');
     const question = { title: t('title'), message, confirmLabel: t('label') };
-    if (warnings.length === 0 || (await confirm(question))) signOut(api);
+    if (warnings.length === 0 || (await confirm(question))) await signOut(services);
   }
 
   return (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useApi } from '../../api/ApiProvider';
+import { signOut } from '../../api/signOut';
 import { ArchMark } from '../../components/ArchMark';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -9,9 +10,10 @@ import { Text } from '../../components/Text';
 import { ToastHost } from '../../components/ToastHost';
 import { useOpenPendingInvite } from '../../hooks/useOpenPendingInvite';
 import type { StackScreenProps } from '../../navigation/types';
+import { useServices } from '../../services/services';
 import { useSessionStore } from '../../store/sessionStore';
 import { spacing } from '../../theme';
-import { deleteAccount, signOut } from './accountActions';
+import { deleteAccount } from './deleteAccount';
 import { useConfirmedAction } from './useConfirmedAction';
 
 const MARK_SIZE = 72;
@@ -19,6 +21,7 @@ const MARK_SIZE = 72;
 export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
   const { t } = useTranslation('household');
   const api = useApi();
+  const services = useServices();
   const email = useSessionStore((state) => state.session?.user.email);
   const accountDeletion = useConfirmedAction(() => deleteAccount(api), {
     title: t('deleteAccount.title'),
@@ -49,7 +52,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
             {t('welcome.signedInAs', { email })}
           </Text>
           <View style={styles.links}>
-            <Button variant="link" label={t('signOut.label')} onPress={() => signOut(api)} />
+            <Button variant="link" label={t('signOut.label')} onPress={() => signOut(services)} />
             <Button variant="link" label={t('deleteAccount.label')} {...accountDeletion} />
           </View>
         </View>
