@@ -5,8 +5,11 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { openPaywallForError } from '../api/ApiProvider';
+import { i18n } from '../locales/i18n';
 import { useServices, type AppServices } from '../services/services';
 import { useSessionStore } from '../store/sessionStore';
+import { showToast } from '../store/toastStore';
+import { cancelOrphanedUploads } from './cancelOrphanedUploads';
 import type { Upload } from './upload';
 import { UploadQueue } from './UploadQueue';
 
@@ -53,6 +56,10 @@ function createUploadQueue(services: AppServices, client: SyncClient): UploadQue
   });
 }
 
+function showCancellation(count: number): void {
+  showToast({ icon: 'alert-circle', message: i18n.t('orphaned', { ns: 'uploads', count }) });
+}
+
 export function UploadProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const client = useSyncClient();
@@ -62,11 +69,13 @@ export function UploadProvider({ children }: { children: ReactNode }) {
     const recordError = (error: unknown) => services.crashReporter.recordError(error);
     queue.start().catch(recordError);
     // The socket reopens when the network or the app comes back.
-    const unsubscribe = client.subscribeToMessages(({ type }) => {
+    const unsubscribeFromMessages = client.subscribeToMessages(({ type }) => {
       if (type === 'ready') queue.resume();
     });
+    const stopCancelling = cancelOrphanedUploads(queue, client, showCancellation);
     return () => {
-      unsubscribe();
+      unsubscribeFromMessages();
+      stopCancelling();
       queue.stop();
       // A signed-out user's uploads wait for the next sign-in; a former member's are erased.
       const { session } = useSessionStore.getState();
