@@ -1,5 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+// On Hermes, `localeCompare` creates a native collator for every comparison.
+const collator = new Intl.Collator();
+
 /** Returns the first character of each of the first two words of `name`, in upper case. */
 export function getInitials(name: string): string {
   const words = name.split(' ').slice(0, 2);
@@ -11,5 +14,5 @@ export function getInitials(name: string): string {
 
 /** Returns a copy of `items` in the alphabetical order of the text that `getText` selects. */
 export function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {
-  return [...items].sort((first, second) => getText(first).localeCompare(getText(second)));
+  return [...items].sort((first, second) => collator.compare(getText(first), getText(second)));
 }

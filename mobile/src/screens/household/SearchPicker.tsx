@@ -13,7 +13,12 @@ import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
 import { colors, radii, sizes, spacing } from '../../theme';
 
-const MATCH_OPTIONS = { keys: ['label', 'detail', 'keywords'], threshold: rankings.ACRONYM };
+const MATCH_OPTIONS = {
+  keys: ['label', 'detail', 'keywords'],
+  threshold: rankings.ACRONYM,
+  // Equal matches keep their order. The default calls `localeCompare`, which is slow on Hermes.
+  baseSort: () => 0,
+};
 
 export interface SearchOption<Value> {
   value: Value;

@@ -3,12 +3,21 @@ import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-numberformat/polyfill.js';
+import '@formatjs/intl-numberformat/polyfill-force.js';
 import '@formatjs/intl-numberformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
-import '@formatjs/intl-datetimeformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/locale-data/en-AU.js';
-import '@formatjs/intl-datetimeformat/locale-data/en-CA.js';
-import '@formatjs/intl-datetimeformat/locale-data/en-GB.js';
-import '@formatjs/intl-datetimeformat/locale-data/en-IN.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
+import { getLocales } from 'expo-localization';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- each locale's data is slow to load */
+
+/** The one locale that is loaded also serves every other language, with English names. */
+function loadDateFormats(regionCode: string | null): void {
+  if (regionCode === 'AU') require('@formatjs/intl-datetimeformat/locale-data/en-AU.js');
+  else if (regionCode === 'CA') require('@formatjs/intl-datetimeformat/locale-data/en-CA.js');
+  else if (regionCode === 'IN') require('@formatjs/intl-datetimeformat/locale-data/en-IN.js');
+  else if (regionCode === 'US') require('@formatjs/intl-datetimeformat/locale-data/en.js');
+  else require('@formatjs/intl-datetimeformat/locale-data/en-GB.js');
+}
+
+loadDateFormats(getLocales()[0].regionCode);
