@@ -1,4 +1,5 @@
-import type { StyleProp, TextStyle } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, type StyleProp, type TextStyle } from 'react-native';
 import type { ColorName } from '../theme';
 import { Text } from './Text';
 
@@ -9,9 +10,13 @@ interface ErrorTextProps {
 }
 
 export function ErrorText({ message, color = 'danger', style }: ErrorTextProps) {
+  // On a phone, the alert role announces nothing.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="hint" color={color} style={style}>
+    <Text role="alert" variant="hint" color={color} style={style}>
       {message}
     </Text>
   );

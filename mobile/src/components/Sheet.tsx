@@ -40,7 +40,11 @@ export function Sheet({ title, children, onClose }: SheetProps) {
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable role="button" aria-label={t('close')} onPress={onClose} style={styles.fill} />
-          <Animated.View entering={ENTER_ANIMATION} style={styles.sheet}>
+          <Animated.View
+            entering={ENTER_ANIMATION}
+            onAccessibilityEscape={onClose}
+            style={styles.sheet}
+          >
             <GestureDetector gesture={swipeDown}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />

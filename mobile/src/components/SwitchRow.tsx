@@ -11,7 +11,7 @@ interface SwitchRowProps extends Pick<RowProps, 'label' | 'detail' | 'leading'> 
 export function SwitchRow({ value, disabled, onChange, ...rowProps }: SwitchRowProps) {
   const control = (
     <Switch
-      aria-label={rowProps.label}
+      accessibilityLabel={rowProps.label}
       value={value}
       disabled={disabled}
       onValueChange={onChange}

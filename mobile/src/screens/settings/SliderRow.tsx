@@ -37,7 +37,7 @@ export function SliderRow({ label, value, disabled, onChange }: SliderRowProps) 
       <Row label={label} value={t('percent', { value: draftValue ?? value })} />
       {!disabled && (
         <Slider
-          aria-label={label}
+          accessibilityLabel={label}
           aria-valuenow={draftValue ?? value}
           maximumValue={100}
           step={1}

@@ -34,7 +34,7 @@ export function SeekBar({ positionSec, durationSec, disabled, onSeek }: SeekBarP
   return (
     <View>
       <Slider
-        aria-label={t('remote.position')}
+        accessibilityLabel={t('remote.position')}
         aria-valuenow={Math.round(shownSec)}
         aria-valuetext={formatDuration(shownSec)}
         disabled={disabled}
