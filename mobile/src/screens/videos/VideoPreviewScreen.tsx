@@ -21,7 +21,9 @@ function Player({ url, onRetry }: { url: string; onRetry: () => void }) {
   const paddingBottom = useBottomInset();
   const player = useVideoPlayer(url);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   if (status === 'error') {
     return (

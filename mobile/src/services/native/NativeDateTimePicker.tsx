@@ -1,4 +1,5 @@
-import PlatformPicker from '@react-native-community/datetimepicker';
+import PlatformPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -8,35 +9,42 @@ import type { DateTimePickerProps } from '../services';
 
 // Values are wall-clock text in the household's zone. The picker runs in UTC, so that the phone's
 // own zone and its clock changes cannot shift them.
-function toPickerDate({ mode, value }: DateTimePickerProps): Date {
-  return new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
+function toPickerOptions({ mode, value }: DateTimePickerProps) {
+  const instant = mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`;
+  return { mode, value: new Date(instant), timeZoneName: 'UTC' };
 }
 
 function fromPickerDate(date: Date, mode: DateTimePickerProps['mode']): string {
   return mode === 'date' ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16);
 }
 
-export function NativeDateTimePicker(props: DateTimePickerProps) {
+/** Opens the dialog once. The library's component would reset the selection on every render. */
+function AndroidPicker(props: DateTimePickerProps) {
+  const [options] = useState(() => toPickerOptions(props));
+  const closePicker = useEffectEvent(props.onClose);
+  const changeValue = useEffectEvent(props.onChange);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...options,
+      onDismiss: () => closePicker(),
+      onValueChange: (_event, date) => {
+        closePicker();
+        changeValue(fromPickerDate(date, options.mode));
+      },
+    });
+    return () => void DateTimePickerAndroid.dismiss(options.mode);
+  }, [options]);
+  return null;
+}
+
+function IosPicker(props: DateTimePickerProps) {
   const { t } = useTranslation();
   const { mode, label, onChange, onClose } = props;
-  const pickerProps = { mode, value: toPickerDate(props), timeZoneName: 'UTC' };
-
-  if (Platform.OS === 'android') {
-    return (
-      <PlatformPicker
-        {...pickerProps}
-        onDismiss={onClose}
-        onValueChange={(_event, date) => {
-          onClose();
-          onChange(fromPickerDate(date, mode));
-        }}
-      />
-    );
-  }
   return (
     <Sheet title={label} onClose={onClose}>
       <PlatformPicker
-        {...pickerProps}
+        {...toPickerOptions(props)}
         display={mode === 'date' ? 'inline' : 'spinner'}
         themeVariant="dark"
         accentColor={colors.accent}
@@ -47,6 +55,8 @@ export function NativeDateTimePicker(props: DateTimePickerProps) {
     </Sheet>
   );
 }
+
+export const NativeDateTimePicker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
 
 const styles = StyleSheet.create({
   picker: { alignSelf: 'center' },

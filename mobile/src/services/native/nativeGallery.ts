@@ -7,7 +7,10 @@ import {
   type ImagePickerOptions,
 } from 'expo-image-picker';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
 import type { Gallery, PickedFile } from '../gallery';
+
+const IOS_DISMISSAL_DURATION_MS = 600;
 
 const PICKER_OPTIONS = {
   // iOS hands over JPEG instead of HEIC.
@@ -23,6 +26,12 @@ function toPickedFile({ uri, fileName, duration: durationMs }: ImagePickerAsset)
   return { uri, name: fileName ?? file.name, sizeBytes: file.size, durationSec };
 }
 
+/** iOS returns the files while its picker is still closing, and drops a sheet opened meanwhile. */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
+
 export const nativeGallery: Gallery = {
   async pickFiles(kind) {
     const { granted } = await requestMediaLibraryPermissionsAsync();
@@ -33,7 +42,9 @@ export const nativeGallery: Gallery = {
       orderedSelection: true,
       shouldDownloadFromNetwork: true,
     });
-    return assets?.map(toPickedFile) ?? [];
+    if (!assets) return [];
+    await waitForDismissal();
+    return assets.map(toPickedFile);
   },
 
   async requestSavePermission() {
