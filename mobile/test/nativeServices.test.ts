@@ -1,3 +1,4 @@
+import { configure as configureNetInfo } from '@react-native-community/netinfo';
 import { deleteItemAsync, setItemAsync } from 'expo-secure-store';
 import { createNativeServices } from '../src/services/native/nativeServices';
 import { persistSession } from '../src/store/sessionStore';
@@ -35,4 +36,9 @@ test('the session is kept in the secure store, under a key that it accepts', asy
 
   expect(setItemAsync).toHaveBeenCalledWith(validKey, '{"token":"secret"}');
   expect(deleteItemAsync).toHaveBeenCalledWith(validKey);
+});
+
+test('NetInfo polls no outside server', () => {
+  createNativeServices();
+  expect(jest.mocked(configureNetInfo).mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });

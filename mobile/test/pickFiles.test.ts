@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { nativeGallery } from '../src/services/native/nativeGallery';
 
 jest.mock('expo-media-library', () => ({}));
@@ -34,4 +35,15 @@ test('cancelling the picker gives no files', async () => {
 test('denied permission is reported', async () => {
   mockPicker({ granted: false });
   expect(await nativeGallery.pickFiles('video')).toBe('denied');
+});
+
+test('only iOS waits for the picker to close before it returns the files', async () => {
+  jest.useFakeTimers();
+  mockPicker({ assets: [] });
+  const onPicked = jest.fn();
+
+  void nativeGallery.pickFiles('video').then(onPicked);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(onPicked).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
 });

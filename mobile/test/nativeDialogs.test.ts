@@ -1,5 +1,5 @@
 import { Alert } from 'react-native';
-import { nativeDialogs } from '../src/services/native/dialogs';
+import { nativeDialogs } from '../src/services/native/nativeDialogs';
 
 function showDialog() {
   const alert = jest.spyOn(Alert, 'alert').mockImplementation();

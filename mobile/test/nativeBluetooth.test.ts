@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
-import { nativeBluetooth } from '../src/services/native/bluetooth';
+import { nativeBluetooth } from '../src/services/native/nativeBluetooth';
 
 jest.mock('react-native-ble-plx', () => ({
   ...jest.requireActual('react-native-ble-plx'),
@@ -29,6 +29,7 @@ function mockManager(states: string[], device?: object) {
   return manager;
 }
 
+beforeEach(() => jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({}));
 afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();
