@@ -6,6 +6,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, describe, test } from 'node:test';
 import { createTime } from '../../shared/test/support/calendar';
 import { weatherCache } from '../src/models/weatherCache';
+import { toForecastCode } from '../src/services/weather/wmoCodes';
 import { startTestServer } from './support/server';
 import { waitUntil } from './support/waitUntil';
 
@@ -13,6 +14,22 @@ const upstream = await startForecastServer();
 const server = await startTestServer(upstream.serverOptions);
 after(() => upstream.close());
 const owner = await createOwner(server);
+
+test('every WMO code that Open-Meteo sends has its condition', () => {
+  const codesByCondition = {
+    clear: [0, 1],
+    partlyCloudy: [2],
+    cloudy: [3],
+    fog: [45, 48],
+    drizzle: [51, 53, 55, 56, 57],
+    rain: [61, 63, 65, 66, 67, 80, 81, 82],
+    snow: [71, 73, 75, 77, 85, 86],
+    thunder: [95, 96, 99],
+  };
+  for (const [condition, codes] of Object.entries(codesByCondition)) {
+    assert.deepEqual(new Set(codes.map(toForecastCode)), new Set([condition]));
+  }
+});
 
 describe('GET /weather', () => {
   const atMs = Date.now() + 2 * DAY_MS;
@@ -30,7 +47,7 @@ describe('GET /weather', () => {
     const { temperature_2m, weather_code, is_day } = simulateWeather(39.8, -89.64, atMs);
     assert.deepEqual(await getWeather(), {
       tempC: temperature_2m,
-      code: weather_code,
+      code: toForecastCode(weather_code),
       isDay: is_day === 1,
     });
   });

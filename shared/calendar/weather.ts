@@ -6,25 +6,6 @@ import { toInstantMs } from './timeZones';
 const FORECAST_HORIZON_MS = 7 * DAY_MS;
 const MIDDAY_MINUTES = 12 * 60;
 
-/** Each condition with the highest WMO code that it covers, in ascending order. */
-const CONDITION_RANGES = [
-  [1, 'clear'],
-  [2, 'partlyCloudy'],
-  [39, 'cloudy'],
-  [49, 'fog'],
-  [59, 'drizzle'],
-  [69, 'rain'],
-  [79, 'snow'],
-  [84, 'rain'],
-  [90, 'snow'],
-] as const;
-
-export type WeatherCondition = (typeof CONDITION_RANGES)[number][1] | 'thunder';
-
-export function getWeatherCondition(code: number): WeatherCondition {
-  return CONDITION_RANGES.find(([highestCode]) => code <= highestCode)?.[1] ?? 'thunder';
-}
-
 /** Returns whole degrees, such as `21°`. */
 export function formatTemperature(tempC: number, unit: DeviceSettings['tempUnit']): string {
   return `${Math.round(unit === 'F' ? tempC * 1.8 + 32 : tempC)}°`;

@@ -6,8 +6,7 @@ import { HOUSEHOLD_ROLES } from './roles';
 
 const forecastSchema = z.object({
   tempC: z.number(),
-  /** A WMO weather interpretation code. */
-  code: z.int(),
+  code: z.enum(['clear', 'partlyCloudy', 'cloudy', 'fog', 'drizzle', 'rain', 'snow', 'thunder']),
   isDay: z.boolean(),
 });
 export type Forecast = z.infer<typeof forecastSchema>;

@@ -1,9 +1,5 @@
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
-import {
-  formatTemperature,
-  getWeatherCondition,
-  type WeatherCondition,
-} from '@alcove/shared/calendar/weather';
+import { formatTemperature } from '@alcove/shared/calendar/weather';
 import type { Forecast } from '@alcove/shared/contract/weather';
 import { useEventMembers } from '@alcove/shared/react/calendarHooks';
 import { useForecast } from '@alcove/shared/react/weatherHooks';
@@ -25,7 +21,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeviceSettings } from '../device/deviceHooks';
 import styles from './event.module.css';
 
-const DAY_ICONS: Record<WeatherCondition, LucideIcon> = {
+const DAY_ICONS: Record<Forecast['code'], LucideIcon> = {
   clear: Sun,
   partlyCloudy: CloudSun,
   cloudy: Cloud,
@@ -40,11 +36,10 @@ const NIGHT_ICONS = { ...DAY_ICONS, clear: Moon, partlyCloudy: CloudMoon };
 function ForecastBadge({ code, isDay, tempC }: Forecast) {
   const { t } = useTranslation('calendar');
   const { tempUnit } = useDeviceSettings();
-  const condition = getWeatherCondition(code);
-  const ConditionIcon = (isDay ? DAY_ICONS : NIGHT_ICONS)[condition];
+  const ConditionIcon = (isDay ? DAY_ICONS : NIGHT_ICONS)[code];
   return (
     <span className={styles.forecast}>
-      <ConditionIcon role="img" aria-label={t(`conditions.${condition}`)} size="1.1em" />
+      <ConditionIcon role="img" aria-label={t(`conditions.${code}`)} size="1.1em" />
       {formatTemperature(tempC, tempUnit)}
     </span>
   );

@@ -1,4 +1,4 @@
-import { formatTemperature, getWeatherCondition } from '@alcove/shared/calendar/weather';
+import { formatTemperature } from '@alcove/shared/calendar/weather';
 import type { EventTime } from '@alcove/shared/contract/events';
 import type { Place } from '@alcove/shared/contract/places';
 import { useRecord, useRecords } from '@alcove/shared/react/syncHooks';
@@ -28,7 +28,7 @@ export function ForecastRow({ place, time, onPress }: ForecastRowProps) {
   const summary =
     forecast &&
     t('summary', {
-      condition: t(`conditions.${getWeatherCondition(forecast.code)}`),
+      condition: t(`conditions.${forecast.code}`),
       temperature: formatTemperature(forecast.tempC, unit),
     });
   const icon = forecast ? getWeatherIconName(forecast) : 'thermometer-outline';

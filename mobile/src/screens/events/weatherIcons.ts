@@ -1,8 +1,7 @@
-import { getWeatherCondition, type WeatherCondition } from '@alcove/shared/calendar/weather';
 import type { Forecast } from '@alcove/shared/contract/weather';
 import type { IconName } from '../../components/Icon';
 
-const WEATHER_ICONS: Record<WeatherCondition, { day: IconName; night?: IconName }> = {
+const WEATHER_ICONS: Record<Forecast['code'], { day: IconName; night?: IconName }> = {
   clear: { day: 'sunny', night: 'moon' },
   partlyCloudy: { day: 'partly-sunny', night: 'cloudy-night' },
   cloudy: { day: 'cloudy' },
@@ -14,6 +13,6 @@ const WEATHER_ICONS: Record<WeatherCondition, { day: IconName; night?: IconName 
 };
 
 export function getWeatherIconName({ code, isDay }: Forecast): IconName {
-  const { day, night = day } = WEATHER_ICONS[getWeatherCondition(code)];
+  const { day, night = day } = WEATHER_ICONS[code];
   return isDay ? day : night;
 }

@@ -1,5 +1,5 @@
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
-import { formatTemperature, getWeatherCondition } from '@alcove/shared/calendar/weather';
+import { formatTemperature } from '@alcove/shared/calendar/weather';
 import { useEventColors, useEventMembers } from '@alcove/shared/react/calendarHooks';
 import { useHousehold, useRecord } from '@alcove/shared/react/syncHooks';
 import { useForecast } from '@alcove/shared/react/weatherHooks';
@@ -28,7 +28,7 @@ export function useOccurrenceAppearance(occurrence: Occurrence) {
     event.location?.text,
     category?.name,
     ...members.map(({ displayName }) => displayName),
-    forecast && t(`conditions.${getWeatherCondition(forecast.code)}`),
+    forecast && t(`conditions.${forecast.code}`),
     forecast && formatTemperature(forecast.tempC, tempUnit),
   ];
   return {

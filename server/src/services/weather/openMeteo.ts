@@ -2,6 +2,7 @@ import { HOUR_MS } from '@alcove/shared/calendar/dates';
 import type { Place } from '@alcove/shared/contract/places';
 import { z } from 'zod';
 import type { HourlyForecasts } from '../../models/weatherCache';
+import { toForecastCode } from './wmoCodes';
 
 export type Coordinates = Pick<Place, 'lat' | 'lon'>;
 
@@ -36,9 +37,13 @@ export async function fetchHourlyForecasts(
   const forecasts: HourlyForecasts = {};
   hourly.time.forEach((unixSeconds, index) => {
     const tempC = hourly.temperature_2m[index];
-    const code = hourly.weather_code[index];
-    if (typeof tempC !== 'number' || typeof code !== 'number') return;
-    forecasts[(unixSeconds * 1000) / HOUR_MS] = { tempC, code, isDay: hourly.is_day[index] !== 0 };
+    const wmoCode = hourly.weather_code[index];
+    if (typeof tempC !== 'number' || typeof wmoCode !== 'number') return;
+    forecasts[(unixSeconds * 1000) / HOUR_MS] = {
+      tempC,
+      code: toForecastCode(wmoCode),
+      isDay: hourly.is_day[index] !== 0,
+    };
   });
   return forecasts;
 }
