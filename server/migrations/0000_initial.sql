@@ -180,6 +180,7 @@ CREATE INDEX "invites_household_id_index" ON "invites" USING btree ("household_i
 CREATE INDEX "media_household_id_index" ON "media" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "media_status_index" ON "media" USING btree ("status");--> statement-breakpoint
 CREATE INDEX "photos_household_id_album_id_sequence_index" ON "photos" USING btree ("household_id","album_id","sequence");--> statement-breakpoint
+CREATE INDEX "photos_household_id_sequence_index" ON "photos" USING btree ("household_id","sequence");--> statement-breakpoint
 CREATE INDEX "records_household_id_revision_index" ON "records" USING btree ("household_id","revision");--> statement-breakpoint
 CREATE INDEX "records_event_dates_index" ON "records" USING btree ("household_id",((case
   when data ->> 'repeat' is null then left(data #>> '{time,end}', 10)

@@ -16,5 +16,9 @@ export const photos = pgTable(
     uploadedBy: text().notNull(),
     createdAt: createInstantColumn().notNull(),
   },
-  (table) => [index().on(table.householdId, table.albumId, table.sequence)],
+  (table) => [
+    index().on(table.householdId, table.albumId, table.sequence),
+    // Without it, each page of several albums sorts all of their photos.
+    index().on(table.householdId, table.sequence),
+  ],
 );

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { sweepMediaJob } from '../../jobs/sweepMedia';
 import { media, type MediaRow } from '../../models/media';
 import type { Queryable } from '../database/database';
@@ -33,6 +33,8 @@ export async function releaseMedia(
   mediaIds: string[],
 ): Promise<void> {
   if (mediaIds.length === 0) return;
-  await transaction.update(media).set({ householdId: null }).where(inArray(media.id, mediaIds));
+  // One array parameter, because a statement takes at most 65,535 parameters.
+  const isListed = sql`${media.id} = any(${sql.param(mediaIds)})`;
+  await transaction.update(media).set({ householdId: null }).where(isListed);
   await services.jobQueue.sendInTransaction(transaction, sweepMediaJob.queue.name, {});
 }

@@ -25,12 +25,14 @@ async function deletePhotoRows(writer: RecordWriter, condition: SQL) {
     .delete(photos)
     .where(and(eq(photos.householdId, writer.householdId), condition))
     .returning({ id: photos.id, albumId: photos.albumId });
-  const photoIds = new Set(rows.map(({ id }) => id));
-  const captions = (await writer.list('photoCaption')).filter(({ id }) => photoIds.has(id));
+  const photoIds = rows.map(({ id }) => id);
+  const captions = await writer.getMany(photoIds.map((id) => ({ resource: 'photoCaption', id })));
   await writer.apply(
-    captions.map(({ id }) => ({ resource: 'photoCaption', id, action: 'delete' })),
+    captions
+      .list('photoCaption')
+      .map(({ id }) => ({ resource: 'photoCaption', id, action: 'delete' })),
   );
-  await releaseMedia(writer, [...photoIds]);
+  await releaseMedia(writer, photoIds);
   return rows;
 }
 
