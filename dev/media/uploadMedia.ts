@@ -43,6 +43,6 @@ export async function uploadMedia(actor: Actor, kind: MediaKind, targetIds: stri
     const offset = state?.receivedBytes ?? 0;
     const part = file.slice(offset, offset + UPLOAD_PART_BYTES);
     state = await uploadPart(actor, { ...upload, offset }, part);
-  } while (state.status === 'uploading');
+  } while (state.receivedBytes < file.size);
   return { ...state, mediaId: upload.mediaId };
 }

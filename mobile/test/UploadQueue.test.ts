@@ -11,10 +11,9 @@ const CLIP = {
 
 function acceptPart(_uploadId, { offset, length }) {
   const receivedBytes = offset + length;
-  const status = receivedBytes === CLIP.sizeBytes ? 'preparing' : 'uploading';
   return Promise.resolve({
     status: 200,
-    body: JSON.stringify({ mediaUrl: '/media', status, receivedBytes }),
+    body: JSON.stringify({ mediaUrl: '/media', status: 'uploading', receivedBytes }),
   });
 }
 

@@ -47,8 +47,9 @@ export const uploadMediaEndpoint = defineEndpoint({
   }),
   response: z.object({
     mediaUrl: z.string(),
-    status: z.enum(['uploading', 'preparing', 'ready', 'failed']),
-    /** The offset of the next part. */
+    /** A video stays `uploading` until it is prepared, which is when `mediaUrl` can be read. */
+    status: z.enum(['uploading', 'ready', 'failed']),
+    /** The offset of the next part. Once it equals `sizeBytes`, the upload is accepted. */
     receivedBytes: z.int(),
   }),
 });

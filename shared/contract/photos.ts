@@ -30,6 +30,8 @@ const photoSchema = z.object({
   caption: z.string(),
   uploadedBy: idSchema,
   createdAt: z.iso.datetime(),
+  /** A photo that is uploading or has failed exists only in its sender's upload queue. */
+  status: z.literal('ready'),
 });
 export type Photo = z.infer<typeof photoSchema>;
 

@@ -111,13 +111,13 @@ export class UploadQueue {
   private async sendPart(upload: Upload, signal: AbortSignal): Promise<void> {
     const { id, sizeBytes } = upload;
     await this.options.flushTargets?.(upload);
-    const { status, receivedBytes } = await sendNextPart(upload, {
+    const { receivedBytes } = await sendNextPart(upload, {
       ...this.options,
       signal,
       onProgress: (progress) => this.updateUpload(id, { status: 'uploading', progress }),
     });
     this.serverFailureCount = 0;
-    if (status === 'uploading') {
+    if (receivedBytes < sizeBytes) {
       await this.saveUpload(id, { receivedBytes, progress: receivedBytes / sizeBytes });
     } else {
       await this.options.onUploaded(upload);

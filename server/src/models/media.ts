@@ -12,7 +12,7 @@ export const media = pgTable(
     householdId: text().references(() => households.id, { onDelete: 'set null' }),
     kind: text().$type<MediaKind>().notNull(),
     uploadedBy: text().notNull(),
-    status: text().$type<UploadState['status']>().notNull().default('uploading'),
+    status: text().$type<UploadState['status'] | 'preparing'>().notNull().default('uploading'),
     sizeBytes: integer().notNull(),
     receivedBytes: integer().notNull().default(0),
     /** The stored parts, in file order. */

@@ -83,7 +83,8 @@ export async function receiveUpload(
     upload = await getOwnUpload(services.database, caller, mediaId);
   }
   const mediaUrl = getMediaPath({ id: mediaId, fileName: handler.mainFileName });
-  return { mediaUrl, status: upload.status, receivedBytes: upload.receivedBytes };
+  const status = upload.status === 'preparing' ? 'uploading' : upload.status;
+  return { mediaUrl, status, receivedBytes: upload.receivedBytes };
 }
 
 export function cancelUpload(services: Services, caller: HouseholdCaller, mediaId: string) {

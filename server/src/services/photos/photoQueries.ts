@@ -70,6 +70,7 @@ export async function readPhotoPage(
       caption: captions.get(id) ?? '',
       uploadedBy,
       createdAt: createdAt.toISOString(),
+      status: 'ready',
     })),
     nextCursor: rows[query.limit - 1]?.sequence ?? null,
   };
