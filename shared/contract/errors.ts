@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { FEATURE_TIERS, type Feature } from './tiers';
+import { FEATURE_TIERS, hasFeature, type Feature, type Tier } from './tiers';
 
 /** The body of every error response. Clients choose the user-facing text from `code`. */
 export const errorBodySchema = z.object({
@@ -39,6 +39,10 @@ export function createForbiddenError(message: string): ApiError {
 export function createTierError(feature: Feature): ApiError {
   const message = `feature ${feature} requires tier ${FEATURE_TIERS[feature]}`;
   return new ApiError(403, 'tier_required', message, { feature });
+}
+
+export function assertFeature(tier: Tier, feature: Feature): void {
+  if (!hasFeature(tier, feature)) throw createTierError(feature);
 }
 
 /** Returns the feature that a `tier_required` error names, or undefined for any other error. */

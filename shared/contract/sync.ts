@@ -39,6 +39,7 @@ const recordSnapshotSchema = z.object({
   data: z.record(z.string(), z.unknown()).nullable(),
 });
 export type RecordSnapshot = z.infer<typeof recordSnapshotSchema>;
+export type RecordIdentity = Pick<RecordSnapshot, 'resource' | 'id'>;
 
 const changePageSchema = z.object({
   /** True when the page starts from the beginning, so the client must discard its copy. */

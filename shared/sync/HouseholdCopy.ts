@@ -1,10 +1,9 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { FieldValues, UntypedChange } from '../contract/changes';
 import { getRecordKey, getResourceDefinition, type ResourceName } from '../contract/resources';
-import type { Operation, RecordSnapshot } from '../contract/sync';
+import type { Operation, RecordIdentity, RecordSnapshot } from '../contract/sync';
 import { RecordIndex } from './RecordIndex';
 
-type RecordIdentity = Pick<RecordSnapshot, 'resource' | 'id'>;
 type PendingChange = UntypedChange & { editedAtMs: number };
 
 /** What screens draw: the records that the server confirmed, with the queued edits on top. */

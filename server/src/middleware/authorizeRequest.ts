@@ -1,6 +1,5 @@
 import type { Endpoint } from '@alcove/shared/contract/endpoint';
-import { ApiError, createForbiddenError, createTierError } from '@alcove/shared/contract/errors';
-import { hasFeature } from '@alcove/shared/contract/tiers';
+import { ApiError, assertFeature, createForbiddenError } from '@alcove/shared/contract/errors';
 import type { Request } from 'express';
 import { findCaller, type Caller } from '../services/auth/callers';
 import type { Services } from '../services/services';
@@ -22,6 +21,6 @@ export async function authorizeRequest(
     if (tier) throw createForbiddenError(`role must be one of ${roles.join(', ')}`);
     throw new ApiError(403, 'household_required', 'caller belongs to no household');
   }
-  if (feature && !hasFeature(tier ?? 'none', feature)) throw createTierError(feature);
+  if (feature) assertFeature(tier ?? 'none', feature);
   return caller;
 }

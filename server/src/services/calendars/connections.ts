@@ -3,11 +3,10 @@ import type {
   ConnectionDetails,
 } from '@alcove/shared/contract/calendarConnections';
 import {
+  assertFeature,
   createForbiddenError,
   createNotFoundError,
-  createTierError,
 } from '@alcove/shared/contract/errors';
-import { hasFeature } from '@alcove/shared/contract/tiers';
 import { and, eq, inArray } from 'drizzle-orm';
 import { calendarAccounts, calendars } from '../../models/calendars';
 import type { HouseholdCaller } from '../auth/callers';
@@ -66,9 +65,7 @@ export async function chooseCalendar(
   choice: Partial<CalendarChoice>,
 ): Promise<void> {
   const { isShown, categoryId } = choice;
-  if ((isShown || categoryId) && !hasFeature(tier, 'calendarSync')) {
-    throw createTierError('calendarSync');
-  }
+  if (isShown || categoryId) assertFeature(tier, 'calendarSync');
   await writeRecords(services, { householdId, actorId }, async (writer) => {
     if ((await getConnection(writer, id)).userId !== actorId) {
       throw createForbiddenError(`connection ${id} is another member's`);

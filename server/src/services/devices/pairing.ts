@@ -1,7 +1,7 @@
 import type { DeviceSettings } from '@alcove/shared/contract/devices';
-import { ApiError, createTierError } from '@alcove/shared/contract/errors';
+import { ApiError, assertFeature } from '@alcove/shared/contract/errors';
 import type { RecordOf } from '@alcove/shared/contract/resources';
-import { hasFeature, MAX_DEVICES_PER_HOUSEHOLD, type Tier } from '@alcove/shared/contract/tiers';
+import { MAX_DEVICES_PER_HOUSEHOLD, type Tier } from '@alcove/shared/contract/tiers';
 import { and, eq, gt } from 'drizzle-orm';
 import { devices } from '../../models/devices';
 import type { HouseholdCaller } from '../auth/callers';
@@ -30,9 +30,7 @@ function checkDeviceLimit(deviceCount: number, tier: Tier): void {
   if (deviceCount >= limit) {
     throw new ApiError(403, 'device_limit_reached', `household has ${limit} devices`, { limit });
   }
-  if (deviceCount >= 1 && !hasFeature(tier, 'multipleDevices')) {
-    throw createTierError('multipleDevices');
-  }
+  if (deviceCount >= 1) assertFeature(tier, 'multipleDevices');
 }
 
 /** Runs under the household's lock, so simultaneous requests cannot exceed the device limit. */

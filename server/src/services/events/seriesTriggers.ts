@@ -2,10 +2,10 @@ import { getOccurrenceId, getSeriesId } from '@alcove/shared/calendar/occurrence
 import { getSplitId, readSeries } from '@alcove/shared/calendar/series';
 import { buildSeriesRepairs } from '@alcove/shared/calendar/seriesRepairs';
 import { ApiError } from '@alcove/shared/contract/errors';
-import { RecordIndex } from '@alcove/shared/sync/RecordIndex';
+import type { RecordIdentity } from '@alcove/shared/contract/sync';
+import type { RecordIndex } from '@alcove/shared/sync/RecordIndex';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { records } from '../../models/records';
-import type { RecordIdentity } from '../records/recordQueries';
 import type { RecordTrigger, RecordWriter } from '../records/RecordWriter';
 
 interface SeriesPart {
@@ -26,9 +26,7 @@ async function readSeriesRecords(writer: RecordWriter, seriesIds: string[]): Pro
       ),
     );
   const roots = seriesIds.map((id): RecordIdentity => ({ resource: 'event', id }));
-  const identities = [...roots, ...storedParts, ...writer.listModifiedRows()];
-  await writer.loadRows(identities);
-  return new RecordIndex(identities.flatMap((identity) => writer.getLoadedRow(identity) ?? []));
+  return writer.getMany([...roots, ...storedParts, ...writer.listModifiedRows()]);
 }
 
 async function repairSeries(writer: RecordWriter, changedSeriesIds: string[]): Promise<void> {

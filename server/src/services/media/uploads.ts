@@ -1,4 +1,4 @@
-import { ApiError, createNotFoundError, createTierError } from '@alcove/shared/contract/errors';
+import { ApiError, assertFeature, createNotFoundError } from '@alcove/shared/contract/errors';
 import {
   checkMediaSize,
   getMediaPath,
@@ -6,7 +6,6 @@ import {
   type UploadQuery,
   type UploadState,
 } from '@alcove/shared/contract/media';
-import { hasFeature } from '@alcove/shared/contract/tiers';
 import { and, eq } from 'drizzle-orm';
 import { media } from '../../models/media';
 import type { HouseholdCaller } from '../auth/callers';
@@ -68,8 +67,7 @@ export async function receiveUpload(
 ): Promise<UploadState> {
   const { mediaId, kind, targetIds, sizeBytes, offset } = query;
   const handler = MEDIA_HANDLERS[kind];
-  const { feature } = MEDIA_KINDS[kind];
-  if (!hasFeature(caller.tier, feature)) throw createTierError(feature);
+  assertFeature(caller.tier, MEDIA_KINDS[kind].feature);
   checkMediaSize(kind, sizeBytes);
   await handler.checkTargets(services, caller.householdId, targetIds);
 

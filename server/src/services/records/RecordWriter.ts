@@ -6,6 +6,7 @@ import {
   type RecordOf,
   type ResourceName,
 } from '@alcove/shared/contract/resources';
+import type { RecordIdentity } from '@alcove/shared/contract/sync';
 import { RecordIndex } from '@alcove/shared/sync/RecordIndex';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
@@ -14,7 +15,7 @@ import type { HouseholdCaller } from '../auth/callers';
 import type { Transaction } from '../database/database';
 import type { Services } from '../services';
 import { mergeChange } from './merge';
-import { selectRecordRows, type RecordIdentity, type RecordRow } from './recordQueries';
+import { selectRecordRows, type RecordRow } from './recordQueries';
 import { clearReference, REFERENCE_FIELDS } from './references';
 
 /** A change made by server code. It is not validated and may set server fields. */

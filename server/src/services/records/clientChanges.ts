@@ -5,12 +5,12 @@ import {
 } from '@alcove/shared/contract/changes';
 import {
   ApiError,
+  assertFeature,
   createForbiddenError,
   createNotFoundError,
-  createTierError,
 } from '@alcove/shared/contract/errors';
 import { getRecordKey, getResourceDefinition } from '@alcove/shared/contract/resources';
-import { hasFeature, type Tier } from '@alcove/shared/contract/tiers';
+import type { Tier } from '@alcove/shared/contract/tiers';
 import type { HouseholdCaller } from '../auth/callers';
 import type { RecordWriter } from './RecordWriter';
 import { clearReference } from './references';
@@ -30,9 +30,7 @@ function authorizeChange(change: UntypedChange, role: HouseholdCaller['role'], t
     throw createForbiddenError(`role ${role} may not ${change.action} this ${change.resource}`);
   }
   const { feature } = getResourceDefinition(change.resource);
-  if (feature && change.action !== 'delete' && !hasFeature(tier, feature)) {
-    throw createTierError(feature);
-  }
+  if (feature && change.action !== 'delete') assertFeature(tier, feature);
 }
 
 /** Treats a reference to a record that was deleted while the edit was queued as deletion does. */

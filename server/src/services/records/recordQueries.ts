@@ -1,11 +1,10 @@
-import type { RecordSnapshot } from '@alcove/shared/contract/sync';
+import type { RecordIdentity } from '@alcove/shared/contract/sync';
 import type { Database, Transaction } from '../database/database';
 import { LIVE_CHANNEL, type LiveEnvelope } from '../live/publish';
 import type { RecordState } from './merge';
 
 // Every edit runs these statements, so each is prepared and does its step in one round trip.
 
-export type RecordIdentity = Pick<RecordSnapshot, 'resource' | 'id'>;
 export type RecordRow = RecordIdentity & RecordState;
 
 export interface Commit {

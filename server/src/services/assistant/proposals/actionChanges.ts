@@ -13,21 +13,11 @@ import type { ActionOf, Proposal, ProposedAction } from '@alcove/shared/contract
 import type { Change } from '@alcove/shared/contract/changes';
 import { buildAppendChanges, buildItemUpdate } from '@alcove/shared/lists/itemChanges';
 import { getSortedItems } from '@alcove/shared/lists/positions';
-import { RecordIndex } from '@alcove/shared/sync/RecordIndex';
 import { buildUndoChanges } from '@alcove/shared/sync/undo';
 import { randomUUID } from 'node:crypto';
-import type { RecordIdentity } from '../../records/recordQueries';
 import type { RecordWriter } from '../../records/RecordWriter';
 import { DEFAULT_LISTS } from '../defaultLists';
 import { readOccurrences } from '../householdQueries';
-
-async function loadRecords(
-  identities: readonly RecordIdentity[],
-  writer: RecordWriter,
-): Promise<RecordIndex> {
-  await writer.loadRows(identities);
-  return new RecordIndex(identities.flatMap((identity) => writer.getLoadedRow(identity) ?? []));
-}
 
 /** Returns the occurrence that `action` moves or deletes, as an array of at most one. */
 async function readTargetOccurrences(
@@ -84,7 +74,7 @@ async function buildChanges(
 /** Builds the changes that a card shows, and their inverse. Returns undefined if it is outdated. */
 export async function buildActionChanges(proposal: Proposal, writer: RecordWriter) {
   const occurrences = await readTargetOccurrences(proposal.action, writer);
-  const targets = await loadRecords(listTargetRecords(proposal.action), writer);
+  const targets = await writer.getMany(listTargetRecords(proposal.action));
   if (isActionOutdated(proposal.action, targets, occurrences)) return undefined;
 
   const changes = await buildChanges(proposal, occurrences, writer);
@@ -92,6 +82,6 @@ export async function buildActionChanges(proposal: Proposal, writer: RecordWrite
   const undoableChanges = changes.filter(({ resource }) => resource !== 'list');
   return {
     changes,
-    undoChanges: buildUndoChanges(await loadRecords(changes, writer), undoableChanges),
+    undoChanges: buildUndoChanges(await writer.getMany(changes), undoableChanges),
   };
 }
