@@ -18,7 +18,7 @@ export interface EventColors {
   text: string;
 }
 
-function lightenToContrast(color: Colord, background: string, minContrast: number): string {
+function raiseLightness(color: Colord, background: string, minContrast: number): string {
   let lightened = color;
   while (colord(lightened.toHex()).contrast(background) < minContrast) {
     lightened = lightened.lighten(LIGHTNESS_STEP);
@@ -32,7 +32,7 @@ export const getEventColors = memoize((categoryColor: string): EventColors => {
   const fill = colord(BRAND_COLORS.card).mix(color, WASH_RATIO).toHex();
   return {
     fill,
-    edge: lightenToContrast(color, BRAND_COLORS.page, MIN_EDGE_CONTRAST),
-    text: lightenToContrast(color, fill, MIN_TEXT_CONTRAST),
+    edge: raiseLightness(color, BRAND_COLORS.page, MIN_EDGE_CONTRAST),
+    text: raiseLightness(color, fill, MIN_TEXT_CONTRAST),
   };
 });
