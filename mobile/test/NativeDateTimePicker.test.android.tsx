@@ -2,10 +2,6 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { render, screen } from '@testing-library/react-native';
 import { NativeDateTimePicker } from '../src/services/native/NativeDateTimePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
-
 const openDialog = jest.mocked(DateTimePickerAndroid.open);
 
 function createPicker({ onChange = jest.fn(), onClose = jest.fn() } = {}) {

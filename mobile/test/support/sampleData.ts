@@ -1,3 +1,4 @@
+import { attachProposals } from '@alcove/shared/assistant/replies';
 import { listMessagesEndpoint } from '@alcove/shared/contract/assistant';
 import { getSubscriptionEndpoint, listPlansEndpoint } from '@alcove/shared/contract/billing';
 import { listCalendarConnectionsEndpoint } from '@alcove/shared/contract/calendarConnections';
@@ -122,12 +123,9 @@ const ASSISTANT_MESSAGE = {
   authorId: 'alex',
   text: 'add dentist at 3pm',
   createdAt: NOW,
-  reply: {
-    kind: 'proposal',
-    text: 'Add Dentist?',
-    choices: [],
-    proposals: [{ id: 'proposal-1', status: 'open', action: PROPOSED_ACTION }],
-  },
+  reply: attachProposals({ kind: 'proposal', text: 'Add Dentist?', choices: [] }, [
+    { id: 'proposal-1', status: 'open', action: PROPOSED_ACTION },
+  ]),
 };
 
 export const RESPONSES = new Map([
