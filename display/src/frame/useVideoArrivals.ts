@@ -13,13 +13,16 @@ export function useVideoArrivals(assignedSlides: Slide[], isSlideshowRunning: bo
   const client = useSyncClient();
   const deliveries = useDeliveries();
   const slides = useFrameStore((state) => state.slides);
+  const arrivedIds = useRef(new Set<string>());
   const unannouncedVideo = useRef<{ id: string; uploadedBy: string }>(null);
 
   useEffect(() => {
     for (const slide of assignedSlides) {
       const delivery = getSlideDelivery(slide, deliveries);
       if (slide.kind !== 'video' || !delivery) continue;
-      if (slide.video.delivery === 'pending') unannouncedVideo.current = slide.video;
+      const isNew = slide.video.delivery === 'pending' && !arrivedIds.current.has(slide.id);
+      if (isNew) unannouncedVideo.current = slide.video;
+      arrivedIds.current.add(slide.id);
       reportVideoFields(client, slide.id, { delivery });
     }
   }, [client, assignedSlides, deliveries]);

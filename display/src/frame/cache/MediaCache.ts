@@ -12,6 +12,8 @@ import { openMediaDatabase, type MediaDatabase, type PhotoList } from './mediaDa
 import { selectCachedFiles, type SizedFile } from './selectCachedFiles';
 
 const MAX_CAPACITY_BYTES = 2000 * MEGABYTE;
+/** The rest of the browser's quota is left for the wall's records and edit queue. */
+const QUOTA_SHARE = 0.8;
 
 /** By media path. `streamed` files do not fit, and files that are still downloading are absent. */
 export type Deliveries = ReadonlyMap<string, 'cached' | 'streamed'>;
@@ -21,6 +23,7 @@ export class MediaCache {
   readonly store = createStore<{ deliveries: Deliveries }>(() => ({ deliveries: new Map() }));
   private readonly database: Promise<MediaDatabase>;
   private readonly updateTask = new RetryingTask(() => this.updateStoredFiles());
+  private readonly imageUrls = new Map<string, string>();
   private files: readonly SizedFile[] = [];
   private capacityBytes = MAX_CAPACITY_BYTES;
 
@@ -55,7 +58,16 @@ export class MediaCache {
     await (await this.database).put('photoList', list, 'current');
   }
 
+  /** Reuses a cached image's blob URL, because the browser keeps a decoded copy for each URL. */
+  async getImageUrl(file: MediaFile): Promise<string> {
+    const path = getMediaPath(file);
+    const url = this.imageUrls.get(path) ?? (await this.createUrl(file));
+    if (url.startsWith('blob:')) this.imageUrls.set(path, url);
+    return url;
+  }
+
   stop(): void {
+    this.imageUrls.forEach((url) => URL.revokeObjectURL(url));
     this.updateTask.stop();
     this.files = [];
   }
@@ -67,7 +79,10 @@ export class MediaCache {
     const selectedPaths = new Set(selectedFiles.map(getMediaPath));
     const storedPaths = new Set(await database.getAllKeys('files'));
     for (const path of storedPaths) {
-      if (!selectedPaths.has(path)) await database.delete('files', path);
+      if (selectedPaths.has(path)) continue;
+      URL.revokeObjectURL(this.imageUrls.get(path) ?? '');
+      this.imageUrls.delete(path);
+      await database.delete('files', path);
     }
 
     const deliveries = new Map<string, 'cached' | 'streamed'>();
@@ -92,15 +107,18 @@ export class MediaCache {
 
   private async storeFile(path: string, blob: Blob): Promise<void> {
     const { deliveries } = this.store.getState();
+    const database = await this.database;
     try {
-      await (await this.database).put('files', blob, path);
+      await database.put('files', blob, path);
     } catch (error) {
       if (error instanceof DOMException && error.name === 'QuotaExceededError') {
         const cachedBytes = this.files
           .filter((file) => deliveries.get(getMediaPath(file)) === 'cached')
           .reduce((total, { sizeBytes }) => total + sizeBytes, 0);
-        // The retry plans again, with less room than this write needed.
-        this.capacityBytes = cachedBytes + blob.size / 2;
+        // The retry plans again, and evicts what no longer fits.
+        this.capacityBytes = QUOTA_SHARE * (cachedBytes + blob.size / 2);
+        // A private window counts the refused blob against the quota until its key is deleted.
+        await database.delete('files', path);
       }
       throw error;
     }

@@ -15,7 +15,6 @@ export function useDeliveries(): Deliveries {
   return useStore(useMediaCache().store, ({ deliveries }) => deliveries);
 }
 
-/** Returns an address for an image, valid while the component is mounted. */
 export function useImageUrl({ id, fileName }: MediaFile, onError?: () => void): string | undefined {
   const cache = useMediaCache();
   const [url, setUrl] = useState<string>();
@@ -23,7 +22,7 @@ export function useImageUrl({ id, fileName }: MediaFile, onError?: () => void): 
 
   useEffect(() => {
     let isCurrent = true;
-    const request = cache.createUrl({ id, fileName }).catch(() => undefined);
+    const request = cache.getImageUrl({ id, fileName }).catch(() => undefined);
     void request.then((newUrl) => {
       if (!isCurrent) return;
       if (newUrl) setUrl(newUrl);
@@ -31,7 +30,6 @@ export function useImageUrl({ id, fileName }: MediaFile, onError?: () => void): 
     });
     return () => {
       isCurrent = false;
-      void request.then((oldUrl) => oldUrl && URL.revokeObjectURL(oldUrl));
     };
   }, [cache, id, fileName]);
 
