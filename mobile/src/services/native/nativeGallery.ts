@@ -9,6 +9,7 @@ import {
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { Platform } from 'react-native';
 import type { Gallery, PickedFile } from '../gallery';
+import { keepAwakeUntil } from './keepAwakeUntil';
 
 const IOS_DISMISSAL_DURATION_MS = 600;
 
@@ -55,7 +56,7 @@ export const nativeGallery: Gallery = {
   async savePhoto({ url, headers, fileName }) {
     const file = new File(Paths.cache, fileName);
     try {
-      await File.downloadFileAsync(url, file, { headers, idempotent: true });
+      await keepAwakeUntil(File.downloadFileAsync(url, file, { headers, idempotent: true }));
       await Asset.create(file.uri);
     } finally {
       if (file.exists) file.delete();

@@ -2,6 +2,7 @@ import { UPLOAD_FIELD_NAME } from '@alcove/shared/contract/media';
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import { createVideoPlayer } from 'expo-video';
 import type { UploadFiles } from '../uploadFiles';
+import { keepAwakeUntil } from './keepAwakeUntil';
 
 const THUMBNAIL_WIDTH = 480;
 
@@ -73,7 +74,7 @@ export const nativeUploadFiles: UploadFiles = {
         signal,
         onProgress: ({ bytesSent }) => onProgress(Math.min(1, bytesSent / length)),
       });
-      return await response.catch(() => null);
+      return await keepAwakeUntil(response).catch(() => null);
     } finally {
       deleteIfExists(part);
     }
