@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import {
   Directions,
   Gesture,
@@ -27,8 +27,13 @@ interface SheetProps {
  */
 export function Sheet({ title, children, onClose }: SheetProps) {
   const { t } = useTranslation();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const bottomInset = useSafeAreaInsets().bottom;
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
+  // iOS would otherwise reopen the keyboard of the screen beneath when the sheet closes.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       aria-label={title}
@@ -38,7 +43,11 @@ export function Sheet({ title, children, onClose }: SheetProps) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottomInset}
+          style={styles.fill}
+        >
           <Pressable role="button" aria-label={t('close')} onPress={onClose} style={styles.fill} />
           <Animated.View
             entering={ENTER_ANIMATION}
@@ -56,7 +65,7 @@ export function Sheet({ title, children, onClose }: SheetProps) {
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={{ paddingBottom }}
+              contentContainerStyle={{ paddingBottom: bottomInset + spacing.md }}
             >
               {children}
             </ScrollView>

@@ -10,7 +10,6 @@ import { useHousehold, useSyncClient } from '@alcove/shared/react/syncHooks';
 import type { SyncClient } from '@alcove/shared/sync/SyncClient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
 import { ScopeSheet, type ScopeSheetProps } from './ScopeSheet';
 
@@ -39,7 +38,6 @@ export function useOccurrenceActions() {
 
   async function selectScope(action: ScopeSheetProps['action'], scopes: readonly EditScope[]) {
     if (scopes.length === 1) return scopes[0];
-    Keyboard.dismiss();
     const scope = await new Promise<EditScope | undefined>((onSelect) =>
       setPrompt({ action, scopes, onSelect }),
     );
