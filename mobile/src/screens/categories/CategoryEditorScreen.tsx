@@ -1,9 +1,7 @@
 import { categoryResource } from '@alcove/shared/contract/categories';
-import type { Change } from '@alcove/shared/contract/changes';
 import { nameRule } from '@alcove/shared/contract/primitives';
 import type { FieldsOf, RecordOf } from '@alcove/shared/contract/resources';
 import { useRecords, useSyncClient } from '@alcove/shared/react/syncHooks';
-import { buildUpdateChanges } from '@alcove/shared/sync/updates';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -12,9 +10,7 @@ import { Button } from '../../components/Button';
 import { FormGroup } from '../../components/FormGroup';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
-import { useConfirm } from '../../hooks/useConfirm';
-import { useEditorScreen } from '../../hooks/useEditorScreen';
-import { useSubmitChanges } from '../../hooks/useSubmitChanges';
+import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { StackScreenProps } from '../../navigation/types';
 import { findUnusedColor } from './categoryColors';
 import { ColorPicker } from './ColorPicker';
@@ -22,9 +18,7 @@ import { countCategoryEvents } from './eventCounts';
 
 export function CategoryEditorScreen({ route }: StackScreenProps<'CategoryEditor'>) {
   const { t } = useTranslation(['categories', 'common']);
-  const { copy, createId } = useSyncClient();
-  const submitChanges = useSubmitChanges();
-  const confirm = useConfirm();
+  const { copy } = useSyncClient();
   const { categoryId, draftId } = route.params;
   const categories = useRecords('category');
   const [category] = useState(() => categories.find(({ id }) => id === categoryId));
@@ -37,10 +31,11 @@ export function CategoryEditorScreen({ route }: StackScreenProps<'CategoryEditor
       color: category?.color ?? findUnusedColor(categories),
     },
   });
-  const closeEditor = useEditorScreen({
+  const { confirmDeletion } = useRecordEditor('category', {
     title: t(category ? 'edit' : 'new'),
-    isDirty: form.formState.isDirty,
-    onSave: form.handleSubmit(saveCategory),
+    form,
+    record: category,
+    newId: draftId,
   });
 
   function hasAvailableName({ name }: FieldsOf<'category'>): boolean {
@@ -49,20 +44,11 @@ export function CategoryEditorScreen({ route }: StackScreenProps<'CategoryEditor
     return (category !== undefined && hasSameName(category)) || !categories.some(hasSameName);
   }
 
-  async function saveCategory(fields: FieldsOf<'category'>) {
-    const changes: Change[] = category
-      ? buildUpdateChanges('category', category, fields)
-      : [{ resource: 'category', id: draftId ?? createId(), action: 'create', fields }];
-    if (await submitChanges(changes)) closeEditor();
-  }
-
-  async function deleteCategory({ id, name }: RecordOf<'category'>) {
-    const isConfirmed = await confirm({
+  function deleteCategory({ id, name }: RecordOf<'category'>) {
+    return confirmDeletion({
       title: t('deleteTitle', { name }),
       message: t('deleteMessage', { count: countCategoryEvents(copy.list('event'), id) }),
     });
-    if (!isConfirmed) return;
-    if (await submitChanges([{ resource: 'category', id, action: 'delete' }])) closeEditor();
   }
 
   return (
