@@ -20,6 +20,7 @@ export const OWNER = {
   role: 'owner',
 };
 
+const UUID = '0b0f6c0e-7f0a-4c55-9d55-0d5c1c7a9e11';
 const SUBSCRIPTION = {
   tier: 'ai',
   period: 'year',
@@ -81,7 +82,7 @@ const RECORDS = [
   createRecord('photoCaption', 'beach', { text: 'Beach day' }),
   createRecord('video', 'clip', {
     deviceId: 'frame',
-    mediaId: '0b0f6c0e-7f0a-4c55-9d55-0d5c1c7a9e11',
+    mediaId: UUID,
     mediaUrl: '/media/clip/video.mp4',
     posterUrl: '/media/clip/poster.jpg',
     uploadedBy: 'priya',
@@ -107,10 +108,18 @@ export const HOUSEHOLD_PAGE = {
   isReset: true,
   hasMore: false,
   records: RECORDS,
-  cursor: { revision: 1, commitId: 'commit' },
+  cursor: { revision: 1, commitId: UUID },
   entitlement: { subscription: SUBSCRIPTION, defaultTier: 'none' },
 };
 
+const PHOTO = {
+  id: 'beach',
+  albumId: 'summer',
+  mediaUrl: '/media/beach/original.jpg',
+  caption: 'Beach day',
+  uploadedBy: 'priya',
+  createdAt: NOW,
+};
 const PROPOSED_ACTION = {
   kind: 'event',
   fields: DENTIST,
@@ -133,9 +142,9 @@ export const RESPONSES = new Map([
   [getSubscriptionEndpoint, SUBSCRIPTION],
   [listPlansEndpoint, [{ ...SUBSCRIPTION, price: 99.99, currency: 'USD', trialDayCount: 0 }]],
   [listMessagesEndpoint, { messages: [ASSISTANT_MESSAGE], nextCursor: null }],
-  [listAlbumPhotosEndpoint, { photos: [{ id: 'beach' }], nextCursor: null }],
+  [listAlbumPhotosEndpoint, { photos: [PHOTO], nextCursor: null }],
   [createMediaLinkEndpoint, { url: '/media/clip/video.mp4?grant=grant' }],
-  [getWeatherEndpoint, { tempC: 4, code: 61, isDay: true }],
+  [getWeatherEndpoint, { tempC: 4, code: 'rain', isDay: true }],
   [listHolidaysEndpoint, []],
   [getInviteEndpoint, { householdId: 'cottage', householdName: 'Cottage', ownerName: 'Jo' }],
   [listInvitesEndpoint, [{ expiresAt: NOW }]],
