@@ -12,11 +12,15 @@ export function findCategory(
   return records.get('category', categoryId ?? '') ?? null;
 }
 
+export function listMemberNames(memberIds: string[], records: Records): string[] {
+  return memberIds.flatMap((id) => records.get('member', id)?.displayName ?? []);
+}
+
 export function createEventAction(fields: EventDetails, records: Records): ActionOf<'event'> {
   return {
     kind: 'event',
     fields,
-    memberNames: fields.memberIds.flatMap((id) => records.get('member', id)?.displayName ?? []),
+    memberNames: listMemberNames(fields.memberIds, records),
     category: findCategory(fields.categoryId, records),
     clashTitles: [],
   };

@@ -109,7 +109,9 @@ function describeOccurrence(action: ActionOf<'moveEvent' | 'deleteEvent'>, conte
     details: listDetails({
       ...describeTime(isMove ? action.newTime : action.time, context),
       previous: isMove && context.t('previousTime', describeTime(action.time, context)),
-      repeat: action.isRepeating && context.t('singleOccurrence', {}),
+      repeat:
+        action.isRepeating &&
+        context.t(action.includesFollowing ? 'followingOccurrences' : 'singleOccurrence', {}),
     }),
   };
 }

@@ -14,6 +14,7 @@ export const PROPOSAL_STRINGS = {
   dateAndTime: '{{date}}, {{time}}',
   previousTime: 'Was {{date}}, {{time}}',
   singleOccurrence: 'This date only; the other repeats stay',
+  followingOccurrences: 'This date and every later repeat',
   daily_one: 'Every day',
   daily_other: 'Every {{count}} days',
   weekly_one: 'Every week',

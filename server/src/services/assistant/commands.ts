@@ -45,6 +45,12 @@ const eventSearchShape = {
   occurrenceId: optionalIdSchema,
 };
 
+const eventChangeShape = {
+  ...eventSearchShape,
+  /** The change also applies to every later occurrence of a series. */
+  includesFollowing: z.boolean().optional(),
+};
+
 function defineCommand<Intent extends string, Shape extends z.ZodRawShape>(
   intent: Intent,
   shape: Shape,
@@ -69,11 +75,15 @@ export const commandSchema = z.discriminatedUnion('intent', [
     points: z.number().optional(),
   }),
   defineCommand('moveEvent', {
-    ...eventSearchShape,
+    ...eventChangeShape,
     newSchedule: scheduleSchema.default({}),
     offsetMinutes: z.int().min(-1_000_000_000).max(1_000_000_000).optional(),
   }),
-  defineCommand('deleteEvent', eventSearchShape),
+  defineCommand('deleteEvent', {
+    ...eventChangeShape,
+    /** The event to add if there is none to delete, as for "no school on Friday". */
+    fallbackTitle: z.string().optional(),
+  }),
   defineCommand('checkOff', {
     ...scheduleShape,
     ...tentativeShape,
@@ -83,7 +93,11 @@ export const commandSchema = z.discriminatedUnion('intent', [
     /** Set once the user has chosen among several matches. */
     recordIds: z.array(idSchema).default([]),
   }),
-  defineCommand('askAgenda', { ...eventSearchShape, isNextOnly: z.boolean().optional() }),
+  defineCommand('askAgenda', {
+    ...eventSearchShape,
+    isNextOnly: z.boolean().optional(),
+    isPast: z.boolean().optional(),
+  }),
   defineCommand('askAvailability', { ...scheduleShape, memberId: optionalIdSchema }),
   defineCommand('askList', { listId: optionalIdSchema, query: textSchema }),
   defineCommand('askListNames', {}),
@@ -98,6 +112,10 @@ export type CommandOf<Intent extends Command['intent']> = Extract<Command, { int
 export const topicSchema = z.object({
   command: commandSchema,
   proposalId: optionalIdSchema,
+  /** The event that "it" means in the next message. A card's event counts once it is confirmed. */
+  referent: z
+    .object({ ...scheduleShape, query: textSchema, occurrenceId: optionalIdSchema })
+    .optional(),
   missingPart: z
     .enum(['title', 'date', 'time', 'items', 'list', 'member', 'days', 'points', 'target'])
     .optional(),

@@ -64,6 +64,10 @@ function combineOutcomes(outcomes: Outcome[]): Omit<Turn, 'closure'> {
   return { reply: attachProposals({ kind, text, choices }, proposals), topics };
 }
 
+function awaitsSchedule({ missingPart }: Topic): boolean {
+  return missingPart === 'date' || missingPart === 'time';
+}
+
 /** Replies to one message: the interpreter first, then the language model. It writes nothing. */
 export async function composeReply(input: TurnInput, context: ReplyContext): Promise<Turn> {
   const { commands, continuedTopic } = interpretMessage(input.text, input.topics, context);
@@ -82,7 +86,7 @@ export async function composeReply(input: TurnInput, context: ReplyContext): Pro
     (topic) =>
       !isNewRequest &&
       !closedTopics.includes(topic) &&
-      (topic.proposalId ?? (continuedTopic && topic.missingPart)),
+      (topic.proposalId ?? (continuedTopic ? topic.missingPart : awaitsSchedule(topic))),
   );
   return {
     reply,

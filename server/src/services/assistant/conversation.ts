@@ -39,20 +39,11 @@ interface ConversationRow {
 
 /** Once its card is confirmed, "make it 4pm" moves the event. Other closed cards end their topic. */
 function updateTopic(topic: Topic, statuses: ConversationRow['statuses']): Topic[] {
-  const { command, proposalId } = topic;
+  const { proposalId, referent } = topic;
   const status = proposalId ? statuses?.[proposalId] : 'open';
   if (status === 'open') return [topic];
-  if (status !== 'confirmed' || command.intent !== 'addEvent') return [];
-  return [
-    {
-      command: {
-        intent: 'moveEvent',
-        query: command.title,
-        schedule: { date: command.schedule.date },
-        newSchedule: {},
-      },
-    },
-  ];
+  if (status !== 'confirmed' || !referent) return [];
+  return [{ command: { intent: 'moveEvent', ...referent, newSchedule: {} }, referent }];
 }
 
 // Every message runs the two statements below, so each is prepared and takes one round trip.

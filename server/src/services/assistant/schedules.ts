@@ -178,3 +178,12 @@ export function mergeSchedules(base: Schedule, correction: Schedule): Schedule {
     ...(startTime && { startTime, isStartAmbiguous: false }),
   };
 }
+
+/** Returns the correction that starts `schedule` later by `offsetMinutes`, or earlier if negative. */
+export function shiftSchedule({ date, startTime }: Schedule, offsetMinutes: number): Schedule {
+  const minutes = parseTimeOfDay(startTime ?? '12:00') + offsetMinutes;
+  return {
+    ...(date && { date: addDays(date, Math.floor(minutes / MINUTES_PER_DAY)) }),
+    ...(startTime && { startTime: toTimeOfDay(minutes) }),
+  };
+}

@@ -14,9 +14,9 @@ import { capitalizeText, GAP, listKeywords, removeSpan, stripRepeatedly } from '
 const COMMAND_VERB = `(?:${ADD_VERB}|${SCHEDULE_VERB})`;
 const ENTRY = `(?:(?:calendar|repeating|recurring) )*(?:${ENTRY_NOUN}|note(?= to| that| of))(?: date)?`;
 
-const CALENDAR_MENTION = compileGlobalPattern`\b(?:on ?to|to|on|into|in) (?:${DETERMINER} )?(?:(?:family|google|shared) )?(?:${CALENDAR_NOUN}|reminders|events)\b|^save the date\b|\b(?:mark|update) ${DETERMINER} ${CALENDAR_NOUN}(?: with)?|^calendar\b`;
+const CALENDAR_MENTION = compileGlobalPattern`\b(?:on ?to|to|on|into|in) (?:${DETERMINER} )?(?:(?:family|google|shared) )?(?:${CALENDAR_NOUN}|reminders|events)\b|^save the date\b|\b(?:mark|update|block) ${DETERMINER} ${CALENDAR_NOUN}(?: with)?|^calendar\b`;
 const LEADING_COMMAND = compilePattern`^(?:[,:.-]|(?:${COMMAND_VERB}(?: me| us)?(?: up| down| in| out| off)?(?: time)?|(?:send|give)(?: me| out)?(?= .{0,20}${ENTRY_NOUN})|${REMIND_PHRASE}|${ENTRY}(?: out| set)?|${PLAN_STATEMENT}|${DETERMINER}|new|repeat|recurring|upcoming|called|named|titled|saying|about|regarding|of|for|as|and|is|it'?s|it|me)(?![\w'-]))`;
-const TRAILING_COMMAND = compilePattern`(?:\b(?:and |so |can you )*(?:(?:${COMMAND_VERB}|mark|make|repeat) (?:it|this|that|(?:${DETERMINER} )?${ENTRY})(?: (?:down|up|in|for (?:it|that|this)))?|remind (?:me|us)(?: (?:of|about) (?:it|that|this))?|and repeat|as an? ${ENTRY}|reminder)|(?<=\n )${COMMAND_VERB})$`;
+const TRAILING_COMMAND = compilePattern`(?:\b(?:and |so |can you ){0,3}(?:(?:${COMMAND_VERB}|mark|make|repeat) (?:it|this|that|(?:${DETERMINER} )?${ENTRY})(?: (?:down|up|in|for (?:it|that|this)))?|remind (?:me|us)(?: (?:of|about) (?:it|that|this))?|and repeat|as an? ${ENTRY}|reminder)|(?<=\n )${COMMAND_VERB})$`;
 /** Whatever few words lead up to "remind me to" or "a reminder for". */
 const REMINDER_PREAMBLE =
   /^(?:\S+ ){1,3}?(?=(?:remind (?:me|us)|an? reminder)\s+(?:to|about|of|for|that) (?!it|this|that)\w)/i;
@@ -25,7 +25,7 @@ const INVITATION =
 const DANGLING_WORD =
   /(?:[,:;.(-]|(?:^| )(?:is|are|will be|(?:that|which) is|starts?|begins?|happening|scheduled|for|at|the|an?|and|of|my|from|to))$|^[,:;.)-]/i;
 const LOCATION =
-  /(?<!\b(?:[Ll]ook|[Ll]ooking|good) )\b(?:[Aa]t|(?<!(?:[Cc]heck|[Tt]urn|[Hh]and) )in(?= (?:the |room |conference |\p{Lu}))|on(?= [Zz]oom)) (?<place>[^\n,]+?)(?= (?:with|for|to|about|and then)\b| ?[\n,]|$)/u;
+  /(?<!\b(?:[Ll]ook|[Ll]ooking|good) )\b(?:[Aa]t|(?<!(?:[Cc]heck|[Tt]urn|[Hh]and) )in(?= (?:the |room |conference |\p{Lu}))|on(?= [Zz]oom)) (?!\d+$)(?<place>[^\n,]+?)(?= (?:with|for|to|about|and then)\b| ?[\n,]|$)/u;
 const NEEDS_PLACE = compilePattern`^(?:${EVENT_KIND}|be|meet|stop|arrive|)$`;
 const STARTS_WITH_REMINDER = compilePattern`^${REMIND_PHRASE}`;
 const PLACEHOLDER_WORD = compilePattern`^(?:${ENTRY_NOUN}|${CALENDAR_NOUN}|date|person|someone|time|item)$`;
@@ -66,8 +66,9 @@ export function parseEventDetails(remainder: string, context: SentenceContext) {
   const titleWithoutPlace = joinTitle(
     match ? removeSpan(text, match.index, match[0].length) : text,
   );
+  const needsPlace = NEEDS_PLACE.test(extractMembers(titleWithoutPlace, context).remainder.trim());
   return {
-    title: NEEDS_PLACE.test(titleWithoutPlace) ? joinTitle(text) : titleWithoutPlace,
+    title: needsPlace ? joinTitle(text) : titleWithoutPlace,
     location: match?.groups?.place && capitalizeText(match.groups.place),
     categoryId: category.value,
     memberIds: extractMembers(text, context).value,

@@ -3,21 +3,21 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Command, Topic } from '../commands';
 import type { SentenceContext } from '../context';
 import { countMatchingKeywords } from '../matching';
-import { isScheduleEmpty } from '../schedules';
 import { CORRECTION_OPENER } from '../vocabulary/phrases';
 import { compilePattern } from '../vocabulary/terms';
-import { amendAddChore } from './intents/addChore';
-import { amendAddEvent } from './intents/addEvent';
-import { amendAddItems } from './intents/addItems';
-import { amendMoveEvent } from './intents/moveEvent';
-import { extractMembers } from './mentions';
+import { amendChore } from './amendments/amendChore';
+import { amendEvent } from './amendments/amendEvent';
+import { amendItems } from './amendments/amendItems';
+import { amendCheckOff, amendEventChange, amendQuestion } from './amendments/amendSearch';
 import { normalizeSentence } from './normalizeSentence';
 import { ORDINAL, parseNumber } from './numbers';
 import { analyzeSentence, startsWithRequest, type FollowUp } from './sentence';
 import { listKeywords } from './text';
 
 const OPENER = compilePattern`^(?:${CORRECTION_OPENER}[,.]? )*`;
-const QUESTION_OPENER = /^$|\b(?:and|about|meant?)\b/i;
+const REPLACEMENT =
+  /^(?:no|nope|i meant?|i said|make|change|sorry|actually)\b(?!.*\b(?:too|also|as well)\b)| instead$/i;
+const SELECTION = /^the one (.+)|^the (.+) one$|^(\w+'s) one$/i;
 const ORDINAL_CHOICE = compilePattern`^(?:the )?(${ORDINAL}|last)(?: one)?$`;
 
 /** The JSON round trip drops undefined fields, as storing `topic` did. */
@@ -39,21 +39,6 @@ function findChosenOption({ options = [] }: Topic, message: string, text: string
   );
 }
 
-/** "What about Friday?" and "and Sam?" repeat a question for another day or member. */
-function amendQuestion(command: Command, followUp: FollowUp, context: SentenceContext) {
-  const members = extractMembers(followUp.remainder, context);
-  const isRepeated =
-    QUESTION_OPENER.test(followUp.opener) && listKeywords(members.remainder).length === 0;
-  if (!isRepeated || !('schedule' in command)) return undefined;
-  return {
-    ...command,
-    ...(!isScheduleEmpty(followUp.schedule) && {
-      schedule: { date: command.schedule.date, ...followUp.schedule },
-    }),
-    ...(members.value[0] && { memberId: members.value[0] }),
-  };
-}
-
 function amendCommand(
   command: Command,
   followUp: FollowUp,
@@ -61,16 +46,45 @@ function amendCommand(
 ): Command | undefined {
   switch (command.intent) {
     case 'addEvent':
-      return amendAddEvent(command, followUp, context);
+      return amendEvent(command, followUp, context);
     case 'addItems':
-      return amendAddItems(command, followUp, context);
+      return amendItems(command, followUp, context);
     case 'addChore':
-      return amendAddChore(command, followUp, context);
+      return amendChore(command, followUp, context);
     case 'moveEvent':
-      return amendMoveEvent(command, followUp);
+    case 'deleteEvent':
+      return amendEventChange(command, followUp, context);
+    case 'checkOff':
+      return amendCheckOff(command, followUp, context);
     default:
-      return amendQuestion(command, followUp, context);
+      return 'schedule' in command ? amendQuestion(command, followUp, context) : undefined;
   }
+}
+
+function analyzeFollowUp(message: string, isRequest: boolean, context: SentenceContext): FollowUp {
+  const normalized = normalizeSentence(message);
+  const correction = OPENER.exec(normalized)?.[0] ?? '';
+  const text = normalized.slice(correction.length).replace(/ instead$/i, '');
+  return {
+    ...analyzeSentence(text.replace(SELECTION, '$1$2$3'), context),
+    opener: correction || (/^(?:and|also)\b/i.exec(message)?.[0] ?? ''),
+    isReplacement: REPLACEMENT.test(normalized),
+    isSelection: SELECTION.test(text),
+    isRequest,
+  };
+}
+
+/** "Remove the milk" and "move the dentist to 4" may speak of what an open card proposes. */
+function isNewRequest({ text }: FollowUp, { proposalId }: Topic): boolean {
+  return startsWithRequest(text) && !(proposalId && /^(?:re)?move\b/i.test(text));
+}
+
+/** After an event's card, "and Sunday" asks for a second event. */
+function isSecondEvent({ opener, schedule }: FollowUp, { command, proposalId }: Topic): boolean {
+  return (
+    Boolean(command.intent === 'addEvent' && proposalId && schedule.date) &&
+    /^(?:and|also)$/i.test(opener)
+  );
 }
 
 /**
@@ -84,23 +98,18 @@ export function parseFollowUp(
   context: SentenceContext,
 ) {
   if (topics.length === 0) return undefined;
-  const normalized = normalizeSentence(message).replace(/ instead$/i, '');
-  const correction = OPENER.exec(normalized)?.[0] ?? '';
-  const sentence = analyzeSentence(normalized.slice(correction.length), context);
-  const opener = correction || (/^(?:and|also)\b/i.exec(message)?.[0] ?? '');
-  const isRequest = ownCommands.length > 0;
-  const isNewQuestion = !opener && ownCommands.some(({ intent }) => intent.startsWith('ask'));
-  const isNewRequest =
-    isNewQuestion || (startsWithRequest(sentence.text) && !/^remove\b/i.test(sentence.text));
+  const followUp = analyzeFollowUp(message, ownCommands.length > 0, context);
+  const isNewQuestion =
+    !followUp.opener && ownCommands.some(({ intent }) => intent.startsWith('ask'));
 
   for (const topic of topics.toReversed()) {
-    const followUp = { ...sentence, opener, isRequest, missingPart: topic.missingPart };
     const command =
-      findChosenOption(topic, message, sentence.text)?.command ??
-      (isNewRequest || topic.missingPart === 'target'
+      findChosenOption(topic, message, followUp.text)?.command ??
+      (isNewQuestion || isNewRequest(followUp, topic)
         ? undefined
-        : amendCommand(topic.command, followUp, context));
-    if (command && hasChanged(command, topic)) return { command, topic };
+        : amendCommand(topic.command, { ...followUp, missingPart: topic.missingPart }, context));
+    if (command && hasChanged(command, topic))
+      return { command, topic: isSecondEvent(followUp, topic) ? undefined : topic };
   }
   return undefined;
 }

@@ -2,6 +2,7 @@ import type { Command, Topic } from '../commands';
 import type { SentenceContext } from '../context';
 import { parseClauses } from './clauses';
 import { parseFollowUp } from './followUps';
+import { parseReference } from './references';
 
 interface Interpretation {
   /** Empty when the message is not understood. */
@@ -16,6 +17,8 @@ export function interpretMessage(
   topics: readonly Topic[],
   context: SentenceContext,
 ): Interpretation {
+  const reference = parseReference(message, topics, context);
+  if (reference) return { commands: [reference] };
   const commands = parseClauses(message, context);
   if (commands[0]?.intent === 'note') return { commands };
   const followUp = parseFollowUp(message, topics, commands, context);

@@ -11,6 +11,7 @@ import { capitalizeText, listKeywords, stripRepeatedly } from './text';
 
 const PLURAL = '(?:e?s)?';
 const ANY_PRODUCT = compilePattern`\b${PRODUCT}${PLURAL}\b`;
+const PRODUCT_NAME = compilePattern`^(?!${TASK_VERB} )(?:\S+ )?${PRODUCT}${PLURAL}$`;
 const ITEM_NOUN = compilePattern`^(?:(?:${PRODUCT}|${BELONGING})${PLURAL}|[a-z]{2,}[^\Wsu]s)$`;
 const SINGLE_PRODUCT = compilePattern`^(?:${COMPOUND_PRODUCT}|\S*[^s] (?!paper)${PRODUCT_SUFFIX})${PLURAL}$`;
 const PREPOSITION = /^(?:of|for|with|without|from|in|to|at|on)$/i;
@@ -33,6 +34,10 @@ const NO_BREAK_SPACE = '\u00a0';
 
 export function mentionsProduct(text: string): boolean {
   return ANY_PRODUCT.test(text);
+}
+
+export function isProductName(text: string): boolean {
+  return PRODUCT_NAME.test(text);
 }
 
 export function startsWithTask(text: string): boolean {

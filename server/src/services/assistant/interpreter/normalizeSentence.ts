@@ -6,11 +6,12 @@ import {
   MOVE_VERB,
   OPENER,
   SCHEDULE_VERB,
-  SPELLINGS,
   WAKE_NAME,
   WISH,
 } from '../vocabulary/phrases';
 import { compileGlobalPattern, compilePattern } from '../vocabulary/terms';
+import { DAY_NAME } from '../vocabulary/time';
+import { SPELLING_RULES } from './spelling';
 import { applyRewriteRules, stripRepeatedly, type RewriteRule } from './text';
 
 const REWRITE_RULES: RewriteRule[] = [
@@ -23,27 +24,41 @@ const REWRITE_RULES: RewriteRule[] = [
   [/(?<![a-z])([ap])\. ?m\b\.?/gi, '$1m'],
   [/\b(today|tomorrow|tonight)'?s\b/gi, '$1'],
   [compileGlobalPattern`(?:, )?\b(?:${HESITATION}|please|pls|plz)\b,?`, ' '],
-  ...Object.entries(SPELLINGS).map(([word, spellings]): RewriteRule => [
-    compileGlobalPattern`\b(?:${spellings})(?=s?\b)`,
-    word,
-  ]),
+  ...SPELLING_RULES,
   [/^\+ ?|\b(?:(?:how|what) about|would you mind) (?:adding|putting) /i, 'add '],
   [/\b(?:can|could|may) i (?:get|have) /i, 'give me '],
   [/\b(?:can|could) we get /i, 'get '],
   [/ '?n'? (?=[a-z])/g, ' and '],
   [/ t[ow]o (?=(?:the|my|our) (?:\S+ )?list)/gi, ' to '],
+  [compilePattern`^(${DAY_NAME}|(?:this|next) \w+)\?$`, 'what is on $1'],
   [/ +/g, ' '],
 ];
 
 const LEADING_FILLER = compilePattern`^(?:[,.!:-]|(?:${OPENER}|${WAKE_NAME})[,.!:]? |${WISH} (?=(?:${ADD_VERB}|${SCHEDULE_VERB}|${MOVE_VERB}|${DELETE_VERB}|make|start|know|see (?:my|the|what|if)|hear)\b))`;
 const TRAILING_FILLER = compilePattern`(?:[,.!?;]|(?<!\bno) ${CLOSER}|(?<!\b(?:with|for|and|at|to|call|up)) ${WAKE_NAME})$`;
-const QUESTION_CONTRACTION = /\b(what|when|where|who|how)'?s\b/gi;
+
+/** Indirect wordings, each with the direct one that the intents read. */
+const PARAPHRASE_RULES: RewriteRule[] = [
+  [/\b(what|when|where|who|how)'?s\b/gi, '$1 is'],
+  [
+    /^(?!wh|it |that )(.{1,60}?) (?:is|are) (?:at|on) (.+?)(?: now|( from now on))$/i,
+    'move $1 to $2$3',
+  ],
+  [
+    compilePattern`^(?:can we|could we|let'?s) (?:do|have) (?!it |that )(.+?) (?:at |on |(?=${DAY_NAME}))(.+) instead$`,
+    'move $1 to $2',
+  ],
+  [
+    compilePattern`^make ((?:the|my|our|\w+'s) (?!appointment|reservation)\S+(?<! at)) (\d[\d:]* ?(?:[ap]m)?)(?: instead)?$`,
+    'move $1 to $2',
+  ],
+];
 
 /** Removes wake words, hesitations and politeness, and corrects spelling. Case is kept for titles. */
 export function normalizeSentence(text: string): string {
   const rewritten = applyRewriteRules(text, REWRITE_RULES);
-  return stripRepeatedly(rewritten, LEADING_FILLER, TRAILING_FILLER).replace(
-    QUESTION_CONTRACTION,
-    '$1 is',
+  return applyRewriteRules(
+    stripRepeatedly(rewritten, LEADING_FILLER, TRAILING_FILLER),
+    PARAPHRASE_RULES,
   );
 }

@@ -7,7 +7,7 @@ import { parseAskAgenda } from './intents/askAgenda';
 import { parseAskChores } from './intents/askChores';
 import { parseAskList } from './intents/askList';
 import { parseCheckOff } from './intents/checkOff';
-import { parseDeleteEvent } from './intents/deleteEvent';
+import { parseAbsence, parseDeleteEvent } from './intents/deleteEvent';
 import { parseMoveEvent } from './intents/moveEvent';
 import { parseNote } from './intents/note';
 import { analyzeSentence } from './sentence';
@@ -20,6 +20,7 @@ const WRITING_INTENTS = [
   parseAddChore,
   parseMoveEvent,
   parseDeleteEvent,
+  parseAbsence,
   parseAddItems,
   parseAddEvent,
 ];

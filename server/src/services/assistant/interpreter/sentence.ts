@@ -37,6 +37,10 @@ export type IntentParser = (
 export interface FollowUp extends Sentence {
   /** The opener that was removed, or ''. */
   opener: string;
+  /** It replaces what was said instead of adding to it: "no, for Sam". */
+  isReplacement: boolean;
+  /** It picks another record: "the Tuesday one". */
+  isSelection: boolean;
   /** The text is also a complete request on its own. */
   isRequest: boolean;
   /** The part that the assistant asked for. */

@@ -5,6 +5,7 @@ import type { ReplyContext } from '../context';
 import { capitalizeText } from '../interpreter/text';
 import { isScheduleEmpty } from '../schedules';
 import {
+  createExactSearch,
   describeNoMatch,
   findOccurrences,
   involvesMember,
@@ -39,7 +40,7 @@ function describeOccurrence({ event, time }: Occurrence, context: ReplyContext):
 
 async function answerNextOccurrence(command: CommandOf<'askAgenda'>, context: ReplyContext) {
   const [next] = await findOccurrences(command, context);
-  if (next) return giveAnswer(command, describeOccurrence(next, context));
+  if (next) return giveAnswer(command, describeOccurrence(next, context), createExactSearch(next));
   return command.isTentative ? undefined : giveAnswer(command, describeNoMatch(command, context));
 }
 
@@ -57,7 +58,11 @@ export async function answerAgenda(command: CommandOf<'askAgenda'>, context: Rep
   if (occurrences.length === 0)
     return giveAnswer(command, `There’s nothing on the calendar ${period.description}.`);
   if (matches.length === 1 && matches[0])
-    return giveAnswer(command, describeOccurrence(matches[0], context));
+    return giveAnswer(
+      command,
+      describeOccurrence(matches[0], context),
+      createExactSearch(matches[0]),
+    );
 
   // When nothing matches, the whole period is listed, in case the event has another title.
   const subject = query

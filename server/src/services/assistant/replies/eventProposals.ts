@@ -81,7 +81,8 @@ export async function proposeEvent(
 
   const time = eventTimeSchema.parse(resolveEventTime(schedule, title, context));
   const { repeat } = schedule;
-  if (repeat?.until && repeat.until < getCoveredDates(time, context.timeZone).firstDate) {
+  const { firstDate } = getCoveredDates(time, context.timeZone);
+  if (repeat?.until && repeat.until < firstDate) {
     return askForPart(
       command,
       'date',
@@ -101,5 +102,6 @@ export async function proposeEvent(
     { ...command, schedule: { ...toSchedule(time, context.timeZone), repeat } },
     { ...createEventAction(fields, context.records), clashTitles },
     `Add ${title} ${describeStart(time, context)}${repeat ? ', repeating' : ''}?${describeClashes(clashTitles)}`,
+    { query: title, schedule: { date: firstDate } },
   );
 }

@@ -23,6 +23,8 @@ interface EventSearch {
   schedule: Schedule;
   query: string;
   memberId?: string;
+  occurrenceId?: string;
+  isPast?: boolean;
 }
 
 /** The dates that a question covers, and the hours if it names any. */
@@ -87,14 +89,24 @@ export function involvesMember(
   return event.memberIds.includes(memberId) || countMatchingKeywords(firstName, event.title) > 0;
 }
 
+export function listSpecificKeywords(text: string): string[] {
+  return listKeywords(text).filter((keyword) => !WHOLE_EVENT_KIND.test(keyword));
+}
+
+/** Returns the search that finds `occurrence` and no other. */
+export function createExactSearch({ id, event, firstDate }: Occurrence) {
+  return { query: event.title, occurrenceId: id, schedule: { date: firstDate } };
+}
+
 /** "Soccer practice" matches "Soccer", but not "Piano practice". */
 export function selectMatches(
   occurrences: Occurrence[],
-  { query, memberId }: EventSearch,
+  { query, memberId, occurrenceId }: EventSearch,
   context: ReplyContext,
 ) {
+  if (occurrenceId) return occurrences.filter(({ id }) => id === occurrenceId);
   const keywords = listKeywords(query);
-  const specificKeywords = keywords.filter((keyword) => !WHOLE_EVENT_KIND.test(keyword));
+  const specificKeywords = listSpecificKeywords(query);
   return selectBestMatches(occurrences, (occurrence) => {
     const memberScore = Number(!memberId || involvesMember(occurrence, memberId, context));
     if (keywords.length === 0) return memberScore;
@@ -113,12 +125,26 @@ export function selectMatches(
   });
 }
 
-/** Finds the occurrences that `search` describes: on its dates, or else the nearest still to come. */
+async function readSearchWindow(
+  { query, isPast }: EventSearch,
+  dayCount: number,
+  context: ReplyContext,
+) {
+  const firstDate = addDays(context.today, isPast ? -dayCount : 0);
+  const range = { firstDate, lastDate: addDays(firstDate, dayCount) };
+  const occurrences = await readOccurrences(context, range, listKeywords(query));
+  const hasEnded = ({ time }: Occurrence) =>
+    time.allDay ? time.end < context.today : Date.parse(time.end) < context.nowMs;
+  return isPast
+    ? occurrences.filter(hasEnded).reverse()
+    : occurrences.filter((occurrence) => !hasEnded(occurrence));
+}
+
+/** Finds the occurrences that `search` describes: on its dates, or else the nearest first. */
 export async function findOccurrences(
   search: EventSearch,
   context: ReplyContext,
 ): Promise<Occurrence[]> {
-  const { today, nowMs } = context;
   if (search.schedule.date ?? search.schedule.startTime) {
     const matches = selectMatches(
       await readPeriod(resolvePeriod(search.schedule, context), context),
@@ -128,18 +154,22 @@ export async function findOccurrences(
     if (search.schedule.date || matches.length > 0) return matches;
   }
   for (const dayCount of SEARCH_WINDOWS_IN_DAYS) {
-    const range = { firstDate: today, lastDate: addDays(today, dayCount) };
-    const occurrences = await readOccurrences(context, range, listKeywords(search.query));
-    const upcoming = occurrences.filter(({ time }) => time.allDay || Date.parse(time.end) >= nowMs);
-    const matches = selectMatches(upcoming, search, context);
+    const matches = selectMatches(
+      await readSearchWindow(search, dayCount, context),
+      search,
+      context,
+    );
     if (matches.length > 0) return matches;
   }
   return [];
 }
 
-export function describeNoMatch({ schedule, query }: EventSearch, context: ReplyContext): string {
+export function describeNoMatch(
+  { schedule, query, isPast }: EventSearch,
+  context: ReplyContext,
+): string {
   const period = schedule.date
     ? resolvePeriod(schedule, context).description
-    : 'in the coming year';
+    : `in the ${isPast ? 'past' : 'coming'} year`;
   return `I can’t find ${query ? `“${query}”` : 'anything'} on the calendar ${period}.`;
 }

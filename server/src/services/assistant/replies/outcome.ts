@@ -12,12 +12,17 @@ export interface Outcome {
   topic?: Topic;
 }
 
-export function proposeAction(command: Command, action: ProposedAction, text: string): Outcome {
-  return { kind: 'proposal', text, action, topic: { command } };
+export function proposeAction(
+  command: Command,
+  action: ProposedAction,
+  text: string,
+  referent?: Topic['referent'],
+): Outcome {
+  return { kind: 'proposal', text, action, topic: { command, referent } };
 }
 
-export function giveAnswer(command: Command, text: string): Outcome {
-  return { kind: 'answer', text, topic: { command } };
+export function giveAnswer(command: Command, text: string, referent?: Topic['referent']): Outcome {
+  return { kind: 'answer', text, topic: { command, referent } };
 }
 
 export function declineCommand(text: string): Outcome {

@@ -28,7 +28,7 @@ export const EVENT_NOUN = defineTerms(`
   ${EVENT_KIND}, ${Object.values(CATEGORY_KEYWORDS).join(', ')}, breakfast, brunch, lunch, dinner, supper,
   coffee with, drinks with, barbecue, bbq, picnic, potluck, play ?date, sleepover, haircut, vet, recital,
   concert, (?<=\\w )show, rehearsal, piano, guitar, violin, choir, band, scouts, club, camp, camping, church, flight,
-  vacation, holiday, festival, funeral, ceremony, \\w+ night, babysitter, pick-?up, drop-?off, due,
+  vacation, holiday, festival, funeral, ceremony, \\w+ night, (?:pa?jama|sports|field|snow|trash|garbage|bin|moving|spirit|inset|last|first) day, babysitter, pick-?up, drop-?off, due,
   pay ?days?, oil change, plumber, electrician, inspection, open house, workshop, seminar, training, meet`);
 
 export const CALENDAR_NOUN = defineTerms(

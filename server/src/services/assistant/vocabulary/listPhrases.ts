@@ -17,8 +17,8 @@ export const TASK_INTRODUCTION = defineTerms(`
 
 export const PHRASE_BEFORE_ITEMS = defineTerms(`
   ${ADD_VERB}(?! tarts?| mats?| cards?)(?: down| in)?, ${TASK_INTRODUCTION} to, ${REMIND_PHRASE},
-  ${SHORTAGE}, ${NEED}, needs, (?:i|we) want, make sure, list, (?:update|open|edit)$, with, and, that, to`);
+  ${SHORTAGE}, ${NEED}, needs, should (?:have|include), (?:i|we) want, make sure, list, (?:update|open|edit)$, with, and, that, to`);
 
 export const PHRASE_AFTER_ITEMS = defineTerms(`
-  (?:so |and |can you )*${ADD_VERB} (?:it|them|that|those|some), added, goes,
+  (?:so |and |can you ){0,3}${ADD_VERB} (?:it|them|that|those|some), added, goes,
   (?:should|needs? to|can) (?:go|be), (?:is|are)(?: finished| gone| empty|(?: running)? (?:low|out))?`);

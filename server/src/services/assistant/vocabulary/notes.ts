@@ -12,6 +12,7 @@ export const NOTES = {
   manageChores: 'I can’t change or delete a chore. You can do that in Chores.',
   manageEvents:
     'I can add an event, or move or delete one at a time. For other changes, open the event in the calendar.',
+  changeRepeat: 'To change the days on which an event repeats, open it in the calendar.',
   describeRepeat: 'Which event should repeat, and when? For example: “Ballet every Tuesday at 4”.',
   unsupportedRepeat:
     'I can’t repeat an event that way. I can repeat it daily, on days of the week, or on the same date each month or year.',

@@ -7,7 +7,7 @@ export const HESITATION = defineTerms('u+m+, u+h+m?, erm?(?= [^v]), hm+, (?<!do 
 export const OPENER = defineTerms(`
   hey, hi, hello, ok, okay, so, oh, well(?![ -](?:child|visit|check|baby)), alright, yeah, also, and,
   then, now, just, like, quick(?:ly| question), kindly, maybe, btw, fyi, i think, looks like, go ahead and,
-  (?:can|could|will|would) (?:you|u|ya)(?: mind)?, i (?:need|want|would like) you to, i'?d like you to,
+  (?:can|could|will|would) (?:you|u|ya|someone|somebody)(?: mind)?, i (?:need|want|would like) you to, i'?d like you to,
   help me(?: to)?, be sure to, do me a favou?r and, is it possible to, i was wondering if you could`);
 
 /** Adds nothing when a command verb follows. */
@@ -20,15 +20,15 @@ export const CLOSER = defineTerms(
 );
 
 export const ADD_VERB = defineTerms(`
-  add, put, include, insert, append, stick, throw, pop, toss, write, jot, note, enter, place, save`);
+  add, put, include, insert, append, stick, (?:throw|toss)(?! away| out), pop, write, jot, note, enter, place, save`);
 export const SCHEDULE_VERB = defineTerms(`
   schedule, book(?! club| fair| report| group| sale| signing| swap| launch), set ?up, set, create, make(?= an? | me an? | new| appointment| reminder),
   plan, arrange, reserve, fix(?= an? (?:meeting|appointment)), organi[sz]e, pencil, block(?! party), mark(?= (?:it|this|that|the|my|down|next|on|in|as|off)\\b|\\s*(?:\\n|$))`);
 export const MOVE_VERB = defineTerms(
-  'move, reschedule, postpone, push, shift, bump, delay, change, switch, bring',
+  'move, reschedule, postpone, push, shift(?= the| my| our| it), bump, delay, change, switch, bring',
 );
 export const DELETE_VERB = defineTerms(
-  'delete, cancel, remove, erase, clear, scrap, unschedule, call off, get rid of',
+  'delete, cancel, remove, erase, clear, scrap, unschedule, call off, get rid of, discard, (?:throw|toss) (?:away|out)(?=.* list)',
 );
 export const CHECK_VERB = defineTerms('tick, check, cross, mark, scratch, strike');
 
@@ -76,6 +76,8 @@ export const FOREIGN_COMMAND = defineTerms(`
   spell, convert, calculate, sing, tell, give me(?! an? (?:remind|alert|notif)), show me, find, get me, read me,
   (?:book|call|order|get|reserve) (?:me )?(?:an? |the |my )?(?:taxi|cab|uber|lyft|ride|train|ticket|flight),
   order (?:me |an? |some )*(?:pizza|takeaway|takeout|food|sushi|chinese), (?:make|brew|start|prepare) (?:me |a |some |my |the |cup of )*coffee,
+  (?:\\w+ ){0,4}(?:coffee|espresso|latte|tea) (?:is |to be )?(?:ready|made|brewed|brewing|machine|maker),
+  (?:trains|buses|flights|(?:train|bus) times) (?:to|from|for),
   put on(?! (?:my |the |our )?(?:calendar|schedule)), inform, draft, write (?:to|an? e-?mail), let (?!me)\\w+ know,
   (?:i|we) (?:want|would like) to (?:hear|listen|order), recommend, suggest, complain, ask, message, share, contact, check (?:my |for )?(?:mail|messages),
   (?:start|run|stop|activate) (?:the |my )?(?:robot|vacuum|roomba|timer|radio),
@@ -102,39 +104,3 @@ export const FUNCTION_WORD = defineTerms(`
   has, had, got, get, will, would, should, can, could, to, of, on, in, at, for, from, with, by, about, as, and, or,
   if, up, out, off, down, into, onto, what, when, where, who, which, how, whether, new, next, please, still, else,
   anything, something, everything, things?, stuff, one, so, far, now, later, again, already, yet, just, [a-z], ve, ll, re`);
-
-/** Misspellings and shorthand, by the word that replaces them. */
-export const SPELLINGS = {
-  tomorrow: 'tom+or+ow?|tomm?[ae]r+ow|tomr+ow?|tomorrw|tmrw?|tmw|tomo|tomoz|tomrw|2mor+ow?',
-  today: '2day|tday|todya',
-  tonight: 'tonite|2nite|tonigth',
-  Monday: 'munday|mondy|monady|modnay|mondya',
-  Tuesday: 't(?:eus|use|us|ues|ue)dy|t(?:eus|use|us|ue)day|tuesady|tuesdya',
-  Wednesday: 'we(?!dnesday)[dn][dnes]{1,5}da?y',
-  Thursday: 't(?!hursday)h?[uir]{1,3}s?r?day|thursdy|thrus',
-  Friday: 'firday|fryday|fridy|friady|friaday|fridya',
-  Saturday: 'sat(?!urday)[aeiur]{1,3}da?y',
-  Sunday: 'sundy|sunady|sundya',
-  February: 'febuary|feburary',
-  twelfth: 'twelveth|twelth',
-  ninth: 'nineth',
-  forty: 'fourty',
-  what: 'wat|wht|waht|whta',
-  when: '^wen|whn|wehn',
-  next: 'nxt',
-  every: 'evry|evey',
-  'every day': 'everyday',
-  weekend: 'wknd',
-  calendar: 'cal[ae]nder|calandar|calendr',
-  schedule: 'sched|s[ck]edule|shedule|schedual|schdule',
-  reminder: 'remainder(?! of)|remindr',
-  remind: 'remid|remnd|rmind|remine',
-  appointment: 'apointment|appointmnet|appoinment|appointement',
-  shopping: 'shoping|shoppin|shopp?ign|shoppng|shooping',
-  grocery: 'grocer?ey|grocey|grocry|grocary|groccery',
-  list: 'lsit|lst',
-  'to-do': 'todo|2do|to do(?= list)',
-  chore: 'chor|chroe',
-  points: 'ponts|pionts|poitns',
-  add: 'addd|^ad',
-};

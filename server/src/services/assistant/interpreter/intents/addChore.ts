@@ -1,4 +1,3 @@
-import type { CommandOf } from '../../commands';
 import type { SentenceContext } from '../../context';
 import { getWeekday } from '@alcove/shared/calendar/dates';
 import { DETERMINER } from '../../vocabulary/phrases';
@@ -6,7 +5,7 @@ import { CHORE_OBJECT, CHORE_VERB } from '../../vocabulary/tasks';
 import { compileGlobalPattern, compilePattern } from '../../vocabulary/terms';
 import { extractList, extractMembers, findSpeakerId } from '../mentions';
 import { NUMBER, parseNumber } from '../numbers';
-import type { FollowUp, IntentParser } from '../sentence';
+import type { IntentParser } from '../sentence';
 import { capitalizeText, extractMatch, GAP, listKeywords, stripRepeatedly } from '../text';
 import { extractSchedule } from '../time/extractSchedule';
 import { rewriteSpokenTimes } from '../time/spokenTimes';
@@ -38,7 +37,7 @@ function joinTitle(text: string): string {
   return listKeywords(title).length > 0 ? capitalizeText(title) : '';
 }
 
-function parseChoreParts(text: string, context: SentenceContext) {
+export function parseChoreParts(text: string, context: SentenceContext) {
   const points = extractMatch(text, POINTS);
   const days = extractMatch(rewriteSpokenTimes(points.remainder), DAYS);
   const {
@@ -72,23 +71,3 @@ export const parseAddChore: IntentParser = ({ text, schedule }, context) => {
   const { memberIds, ...parts } = parseChoreParts(text, context);
   return memberIds.map((memberId) => ({ intent: 'addChore', memberId, ...parts }));
 };
-
-export function amendAddChore(
-  command: CommandOf<'addChore'>,
-  { text, missingPart }: FollowUp,
-  context: SentenceContext,
-) {
-  const isNumberAlone = compilePattern`^${NUMBER}$`.test(text);
-  const { title, days, points, memberIds } = parseChoreParts(
-    isNumberAlone ? `${text} points` : text,
-    context,
-  );
-  if (title && missingPart !== 'title') return undefined;
-  return {
-    ...command,
-    title: title || command.title,
-    days: days.length > 0 ? days : command.days,
-    points: points ?? command.points,
-    memberId: memberIds[0] ?? command.memberId,
-  };
-}

@@ -1,8 +1,6 @@
 import type { RecordOf } from '@alcove/shared/contract/resources';
 import type { CommandOf } from '../../commands';
 import type { SentenceContext } from '../../context';
-import { findListById } from '../../defaultLists';
-import { countMatchingKeywords } from '../../matching';
 import {
   NEED,
   PHRASE_AFTER_ITEMS,
@@ -14,10 +12,11 @@ import { ADD_VERB } from '../../vocabulary/phrases';
 import { BUY_VERB } from '../../vocabulary/tasks';
 import { compilePattern } from '../../vocabulary/terms';
 import { mentionsCalendar, mentionsEvent } from '../eventSearch';
-import { mentionsProduct, splitItems, startsWithTask } from '../items';
+import { isProductName, mentionsProduct, splitItems, startsWithTask } from '../items';
 import { extractList, findListOfKind, findListOfVerb } from '../mentions';
-import type { FollowUp, IntentParser } from '../sentence';
-import { GAP, listKeywords, stripRepeatedly } from '../text';
+import { isDescription, isForeignRequest, isRemark } from '../remarks';
+import type { IntentParser } from '../sentence';
+import { GAP, stripRepeatedly } from '../text';
 
 const LEADING_COMMAND = compilePattern`^(?:[,:-]|${PHRASE_BEFORE_ITEMS}(?![\w-]))`;
 const TRAILING_COMMAND = compilePattern`(?:,|\b${PHRASE_AFTER_ITEMS})$`;
@@ -25,6 +24,7 @@ const TRAILING_COMMAND = compilePattern`(?:,|\b${PHRASE_AFTER_ITEMS})$`;
 const PURPOSE = /^(?:for|so|because|since|today|tomorrow|tonight|this|next|before|when|we|i)\b/i;
 
 const ADDITION = compilePattern`^${ADD_VERB}\b`;
+const EXPLICIT_ADDITION = compilePattern`\b${ADD_VERB}\b|:`;
 const UNKNOWN_DESTINATION = / (?:to|on) (?:my |the |our )?\S+$/i;
 const FETCHING = compilePattern`^${BUY_VERB} `;
 const BUYING = /^(?:buy|purchase|restock) /i;
@@ -35,12 +35,6 @@ const HOUSEHOLD_NEED = /^(?:we|\w+ needs)|need (?:more|new)/i;
 const BOOKING = /\b(?:meeting|appointment)\b|\bto (?:schedule|book|set)\b/i;
 const TASK_REQUEST = compilePattern`^(?:${TASK_INTRODUCTION}(?: (?:when|if|for me)\b.*?)? to|(?:note to self|(?:new|add(?: a)?) (?:task|to-do))[:,]?) (.+)`;
 const REMINDER = /remind|remember|forget|note/i;
-
-const REMOVAL = /^(?:no|not|remove|without|skip|drop|forget) (.+)/i;
-const ITEM_OPENER = /\b(?:and|also|mean|meant|said|make|change)\b/i;
-const REPLACEMENT_OPENER = /\b(?:no|mean|meant|said|make|change|sorry|actually)\b/i;
-const ADDITIVE_WORD = /\b(?:too|also|as well)\b/i;
-const MAX_BARE_ITEM_WORDS = 2;
 
 function removeCommand(text: string): string {
   return text
@@ -55,7 +49,7 @@ function isPurchase(text: string): boolean {
   return BUYING.test(text) || (FETCHING.test(text) && mentionsProduct(text));
 }
 
-function inferList(text: string, context: SentenceContext) {
+export function inferList(text: string, context: SentenceContext) {
   if (isPurchase(text)) return findListOfKind('shopping', context);
   if (startsWithTask(text)) return findListOfKind('todo', context);
   return mentionsProduct(text) ? findListOfKind('shopping', context) : undefined;
@@ -115,6 +109,13 @@ const parseBareAddition: IntentParser = ({ text, hasForeignTopic }, context) => 
   return isOtherRequest ? undefined : createCommand(itemsText, list);
 };
 
+/** "Milk, eggs, bread". One product alone could as well be an order or a search. */
+const parseBareProducts: IntentParser = ({ text, hasForeignTopic }, context) => {
+  const command = createCommand(text, findListOfKind('shopping', context));
+  const areProducts = command.items.length > 1 && command.items.every(isProductName);
+  return areProducts && !hasForeignTopic ? command : undefined;
+};
+
 export const parseAddItems: IntentParser = (sentence, context) => {
   const { value: mention, remainder } = extractList(sentence.text, context);
   if (sentence.isDated && (!mention || mention.isWeak)) return parseNeed(sentence, context);
@@ -122,46 +123,15 @@ export const parseAddItems: IntentParser = (sentence, context) => {
     return (
       parseNeed(sentence, context) ??
       parseTask(sentence, context) ??
-      parseBareAddition(sentence, context)
+      parseBareAddition(sentence, context) ??
+      parseBareProducts(sentence, context)
     );
   if (sentence.isLookup && !mention.list) return undefined;
   const itemsText = removeCommand(remainder);
+  // "The shopping list is too long" and "email my shopping list" name a list without adding to it.
+  const isOtherStatement =
+    isRemark(itemsText) || isDescription(itemsText) || isForeignRequest(sentence.text);
+  if (isOtherStatement && !EXPLICIT_ADDITION.test(sentence.text)) return undefined;
   const list = mention.hasUnknownName ? undefined : (mention.list ?? inferList(itemsText, context));
   return createCommand(itemsText, list);
 };
-
-function removeNamedItems(items: string[], { opener, text }: FollowUp): string[] {
-  const keywords = listKeywords((REMOVAL.exec(text) ?? REMOVAL.exec(opener + text))?.[1] ?? '');
-  return items.filter(
-    (item) => keywords.length === 0 || countMatchingKeywords(keywords, item) < keywords.length,
-  );
-}
-
-function isEnumeration({ text, opener, missingPart, isRequest, isDated }: FollowUp): boolean {
-  if (missingPart === 'items') return true;
-  const isBare = splitItems(text, true).every(
-    (item) => item.split(' ').length <= MAX_BARE_ITEM_WORDS,
-  );
-  return !isRequest && !isDated && (ITEM_OPENER.test(opener) || (isBare && mentionsProduct(text)));
-}
-
-/** "And eggs", "not the milk", "make it oat milk", "put it on Packing". */
-export function amendAddItems(
-  command: CommandOf<'addItems'>,
-  followUp: FollowUp,
-  context: SentenceContext,
-) {
-  const { value: mention, remainder } = extractList(followUp.text, context);
-  if (mention?.list && listKeywords(remainder).length === 0)
-    return { ...command, listId: mention.list.id };
-  const keptItems = removeNamedItems(command.items, followUp);
-  if (keptItems.length < command.items.length) return { ...command, items: keptItems };
-  if (!isEnumeration(followUp)) return undefined;
-
-  const list =
-    mention?.list ?? findListById(command.listId, context.records) ?? inferList(remainder, context);
-  const { items } = createCommand(remainder, list);
-  if (items.length === 0) return undefined;
-  if (REPLACEMENT_OPENER.test(followUp.opener) && !ADDITIVE_WORD.test(remainder)) keptItems.pop();
-  return { ...command, listId: list?.id, items: [...new Set([...keptItems, ...items])] };
-}

@@ -15,6 +15,7 @@ const DETAILS_REQUEST = /\b(?:details|info\w*|about)\b/i;
 const TIME_QUESTION =
   /\b(?:when|what (?:time|day|date)) (?:is|are|am|do|does|will)\b(?! (?:it|in)\b)|\bthe (?:date|time) (?:of|for)\b/i;
 const SINGLE_EVENT_QUESTION = /\b(?:when|next|what (?:time|day|date)|where|how long)\b/i;
+const PAST_QUESTION = /^(?:when|what (?:time|day|date)) was\b|\bdid \w+ last\b/i;
 const OPEN_BOUND = /\b(after|before) (?!tomorrow|next)/i;
 const FIRST_PERSON = /\b(?:i|we|my|our)\b/i;
 
@@ -85,5 +86,12 @@ export const parseAskAgenda: IntentParser = (sentence, context) => {
   const isTentative = !isAboutCalendar(sentence, search);
   if (isTentative && !search.query) return undefined;
   const isNextOnly = SINGLE_EVENT_QUESTION.test(remainder);
-  return { intent: 'askAgenda', schedule, ...search, isTentative, isNextOnly };
+  return {
+    intent: 'askAgenda',
+    schedule,
+    ...search,
+    isTentative,
+    isNextOnly,
+    isPast: PAST_QUESTION.test(text),
+  };
 };

@@ -1,3 +1,4 @@
+import { COMPLETION_VERB } from '../../vocabulary/changes';
 import { CHECK_VERB, DELETE_VERB } from '../../vocabulary/phrases';
 import { compileGlobalPattern, compilePattern } from '../../vocabulary/terms';
 import { mentionsCalendar, mentionsEvent } from '../eventSearch';
@@ -6,11 +7,9 @@ import { extractList, extractMembers, findSpeakerId } from '../mentions';
 import type { IntentParser } from '../sentence';
 
 const DONE = '(?:done|completed?|finished|bought|packed|purchased)';
-const PAST_VERB =
-  '(?:did|done|got|bought|fed|took|taken|made|swept|paid|put|(?!need|feed|weed|sched|want)[a-z]{3,}ed)';
 const REQUEST = compilePattern`^(?:tick\b|complete\b|done with\b|${CHECK_VERB}\b(?=.*\b(?:off|${DONE})\b)|(?:cross|scratch) out)`;
 const REMOVAL = compilePattern`^(?:${DELETE_VERB}|take(?=.* (?:off|from)\b)|drop(?! off))\b`;
-const REPORT = compilePattern`^(?:(?:i|we|\s*\n)(?:'ve| have| has| is| am|'m)?(?: just| already)? ${PAST_VERB}|got|bought|finished)(?: up| with)?\b`;
+const REPORT = compilePattern`^(?:(?:i|we|\s*\n)(?:'ve| have| has| is| am|'m)?(?: just| already)? ${COMPLETION_VERB}|got|bought|finished)(?: up| with)?\b`;
 const STATE = compilePattern`\b(?:is|are) (?:all )?${DONE}\s*$|\bdone\s*$`;
 const STATE_WORDS = compileGlobalPattern`\b(?:off|(?:as |is |are )?${DONE}|chores?)\b`;
 

@@ -1,18 +1,26 @@
-import type { CommandOf } from '../../commands';
+import type { Schedule } from '../../commands';
 import type { SentenceContext } from '../../context';
-import { isScheduleEmpty, mergeSchedules } from '../../schedules';
+import { getFirstRepeatDate, isScheduleEmpty } from '../../schedules';
 import { MOVE_VERB } from '../../vocabulary/phrases';
 import { compilePattern } from '../../vocabulary/terms';
 import { mentionsCalendar, mentionsEvent, parseEventSearch } from '../eventSearch';
-import type { FollowUp, IntentParser } from '../sentence';
-import { extractMatch, listKeywords } from '../text';
-import { DURATION, parseDurationMinutes } from '../time/durations';
+import type { IntentParser } from '../sentence';
+import { extractSeriesScope } from '../seriesScope';
+import { listKeywords } from '../text';
+import { extractOffset } from '../time/durations';
 import { extractSchedule } from '../time/extractSchedule';
 
 const REQUEST = compilePattern`^${MOVE_VERB} `;
 const REPORT =
   /\b(?:(?:is|was|got|has|has been) )?(?:moved|rescheduled|changed|postponed|pushed)(?= (?:to|from|until|back))|\bis now\b/i;
-const OFFSET = compilePattern`\b(?:(back|up|forward|earlier|later) (?:by )?|by )(${DURATION})$|\b(${DURATION}) (earlier|later|back|forward|sooner)$`;
+
+/** "To Wednesdays" moves the rest of a series to that weekday. */
+function toDestination(newSchedule: Schedule, { today }: SentenceContext) {
+  const { repeat, ...otherParts } = newSchedule;
+  if (repeat?.weekdays.length !== 1 || repeat.interval !== 1) return { newSchedule };
+  const date = getFirstRepeatDate(today, repeat);
+  return { newSchedule: { ...otherParts, date, isWeekdayOnly: true }, includesFollowing: true };
+}
 
 /** Divides "the dentist on Tuesday to Friday at 3" where only a time follows. */
 function splitAtNewSchedule(text: string, separators: RegExp, context: SentenceContext) {
@@ -21,24 +29,20 @@ function splitAtNewSchedule(text: string, separators: RegExp, context: SentenceC
     const isTimeAlone =
       listKeywords(remainder.replace(/\b(?:instead|same time)\b/i, '')).length === 0;
     if (isTimeAlone && !isScheduleEmpty(value))
-      return { target: text.slice(0, index), newSchedule: value };
+      return { target: text.slice(0, index), ...toDestination(value, context) };
   }
   return undefined;
 }
 
 function splitAtOffset(text: string) {
-  const { value, remainder } = extractMatch(text, OFFSET);
-  if (!value) return undefined;
-  const sign = /up|forward|earlier|sooner/i.test(value[1] ?? value[4] ?? '') ? -1 : 1;
-  return {
-    target: remainder,
-    offsetMinutes: sign * parseDurationMinutes(value[2] ?? value[3] ?? ''),
-  };
+  const { value: offsetMinutes, remainder: target } = extractOffset(text);
+  return offsetMinutes === undefined ? undefined : { target, offsetMinutes };
 }
 
 export const parseMoveEvent: IntentParser = ({ text }, context) => {
   if (!REQUEST.test(text) && !REPORT.test(text)) return undefined;
-  const rest = text
+  const scope = extractSeriesScope(text);
+  const rest = scope.remainder
     .replace(REQUEST, '')
     .replace(REPORT, (phrase) => (/now/i.test(phrase) ? 'to' : ''));
   const isRescheduling = /^(?:resched|postpone)/i.test(text);
@@ -58,12 +62,8 @@ export const parseMoveEvent: IntentParser = ({ text }, context) => {
     schedule,
     isTentative: !hasEvidence,
     newSchedule: {},
+    includesFollowing: scope.value ?? (!schedule.date && /\b(?:all|every)\b/i.test(target)),
     ...parseEventSearch(remainder, context),
     ...destination,
   };
 };
-
-export function amendMoveEvent(command: CommandOf<'moveEvent'>, { schedule, remainder }: FollowUp) {
-  if (isScheduleEmpty(schedule) || listKeywords(remainder).length > 0) return undefined;
-  return { ...command, newSchedule: mergeSchedules(command.newSchedule, schedule) };
-}

@@ -95,7 +95,7 @@ export const DATE_PHRASES: DatePhrase[] = [
     }),
   },
   {
-    pattern: compilePattern`\b(?:the )?(${WEEKDAY}) after next\b`,
+    pattern: compilePattern`\b(?:the )?(${WEEKDAY}) (?:after next|week)\b`,
     resolve: (today, name) => ({
       date: getNextWeekdayDate(addDays(today, DAYS_PER_WEEK + 1), parseWeekday(name)),
     }),
@@ -137,7 +137,7 @@ export const DATE_PHRASES: DatePhrase[] = [
     }),
   },
   {
-    pattern: compilePattern`\b(?:(?:the rest of )?(this|next|last) month(?:'?s)?|(?:in|during) (${MONTH})\b(?! \d))\b`,
+    pattern: compilePattern`\b(?:(?:the rest of )?(this|next|last) month(?:'?s)?|(?:in |during |(?<=\b(?:until|till?|through) ))(${MONTH})\b(?! \d))\b`,
     resolve(today, modifier, name) {
       const { date, endDate } = getNamedMonthDates(today, modifier || name);
       return { date: modifier === 'this' ? today : date, endDate, isPeriod: true };

@@ -18,6 +18,7 @@ const UNIT_MINUTES: Record<string, number> = {
 };
 const DURATION_TERM = compileGlobalPattern`\b(${COUNT})${HALF}[ -]?(min|h(?!alf)|day|week)`;
 const LENGTH_PHRASE = compilePattern`\b(?:(?:for|lasting|lasts) (?:about )?(${DURATION})|(${CLOCK_DURATION})(?:[ -]long)?)\b(?! (?:from|before|after|early|earlier|later|ahead|prior|in advance))`;
+const OFFSET_PHRASE = compilePattern`\b(?:(back|up|forward|earlier|later) (?:by )?|by )(${DURATION})$|\b(${DURATION}) (earlier|later|back|forward|sooner|before|after)$`;
 
 /** Reads text that matches `DURATION`. */
 export function parseDurationMinutes(text: string): number {
@@ -34,4 +35,15 @@ export function extractDuration(text: string): Extraction<number | undefined> {
   const { value, remainder } = extractMatch(text, LENGTH_PHRASE);
   const phrase = value?.[1] ?? value?.[2];
   return { value: phrase ? parseDurationMinutes(phrase) : undefined, remainder };
+}
+
+/** Extracts "an hour later" or "up by 15 minutes", as minutes that are negative for earlier. */
+export function extractOffset(text: string): Extraction<number | undefined> {
+  const { value, remainder } = extractMatch(
+    text.replace(/\bthe (day|week) (after|before)$/i, 'a $1 $2'),
+    OFFSET_PHRASE,
+  );
+  if (!value) return { value: undefined, remainder };
+  const sign = /up|forward|earlier|sooner|before/i.test(value[1] ?? value[4] ?? '') ? -1 : 1;
+  return { value: sign * parseDurationMinutes(value[2] ?? value[3] ?? ''), remainder };
 }

@@ -86,11 +86,14 @@ const readRepeat: Stage = (text, { startTime }, context) => {
   const { value: repeat, remainder } = extractRepeat(rangeText, context.today);
   if (!repeat) return { value: {}, remainder };
 
-  const [, head, tail] = /^(.*)\b(?:until|till?|through|ending) (.+)$/is.exec(remainder) ?? [];
+  const [, head, tail] = /^(.*)\b((?:until|till?|through|ending) .+)$/is.exec(remainder) ?? [];
   const end = tail ? extractDates(tail, context) : undefined;
   if (!end?.value.date) return { value: { repeat }, remainder };
   const until = end.value.endDate ?? end.value.date;
-  return { value: { repeat: { ...repeat, until } }, remainder: `${head}${end.remainder}` };
+  return {
+    value: { repeat: { ...repeat, until } },
+    remainder: `${head}${end.remainder.replace(/^\w+/, '')}`,
+  };
 };
 
 /** "June 7 to 11, 9am-3pm" is a daily series, unlike "June 7 9am to June 11 3pm". */
