@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { loadProcessConfig } from './src/processConfig';
 import { createLogger } from './src/logger';
 import { startServer } from './src/server';
+import { warmUpInterpreter } from './src/services/assistant/interpreter/warmUp';
 import { createSmtpMailer } from './src/services/mail/mailer';
 import { loadGazetteer } from './src/services/places/gazetteer';
 
@@ -11,6 +12,7 @@ const logger = createLogger(config.LOG_LEVEL);
 // `npm start` runs from the repository's root.
 // Indexing blocks the event loop, so it happens before the first request instead of during it.
 await loadGazetteer();
+warmUpInterpreter();
 
 const server = await startServer({
   config,

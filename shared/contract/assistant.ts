@@ -9,7 +9,7 @@ import { createTextSchema, dateSchema, idParamsSchema, idSchema, nameRule } from
 import { HOUSEHOLD_ROLES, MEMBER_ROLES } from './roles';
 
 export const PROPOSAL_ID_PREFIX = 'proposal-';
-const MAX_PROPOSED_ITEMS = 100;
+export const MAX_PROPOSED_ITEMS = 100;
 
 const itemTextSchema = listItemResource.fields.shape.text;
 const categoryShape = { category: categoryResource.fields.nullable() };

@@ -106,6 +106,23 @@ test('a card edited in the event editor is confirmed as edited and can be undone
   expect(await listTitles()).toEqual([]);
 });
 
+test('a list card is edited line by line, and can be undone', async ({ phone, owner }) => {
+  const listTexts = async () =>
+    (await owner.pullRecords())
+      .list('listItem')
+      .map(({ text }) => text)
+      .sort();
+  await sendText(phone, 'add milk and eggs');
+  await pressButton(phone, 'Edit');
+  await phone.getByRole('textbox', { name: 'Items' }).fill('Oat milk\nEggs\nJam');
+  await expectNoSeriousViolations(phone);
+  await pressButton(phone, 'Save');
+  await expect(phone.getByTestId('proposalCard')).toContainText(/Oat milk.*Eggs.*Jam.*Done/);
+  await expect.poll(listTexts).toEqual(['Eggs', 'Jam', 'Oat milk']);
+  await pressButton(phone, 'Undo');
+  await expect.poll(listTexts).toEqual([]);
+});
+
 test('an open card says so when its list is deleted', async ({ phone, owner }) => {
   await sendText(phone, 'add milk');
   await expect(phone.getByTestId('proposalCard')).toBeVisible();

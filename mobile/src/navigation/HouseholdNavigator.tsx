@@ -17,6 +17,7 @@ import { HouseholdEditorScreen } from '../screens/household/HouseholdEditorScree
 import { HouseholdScreen } from '../screens/household/HouseholdScreen';
 import { JoinHouseholdScreen } from '../screens/household/JoinHouseholdScreen';
 import { MemberEditorScreen } from '../screens/household/MemberEditorScreen';
+import { ProposedItemsEditorScreen } from '../screens/assistant/ProposedItemsEditorScreen';
 import { ListDetailScreen } from '../screens/lists/ListDetailScreen';
 import { ListEditorScreen } from '../screens/lists/ListEditorScreen';
 import { ListsScreen } from '../screens/lists/ListsScreen';
@@ -132,6 +133,7 @@ export function HouseholdNavigator() {
           options={{ title: t('remote.title', { ns: 'videos' }) }}
         />
         <Stack.Screen name="ListEditor" component={ListEditorScreen} />
+        <Stack.Screen name="ProposedItemsEditor" component={ProposedItemsEditorScreen} />
         <Stack.Screen name="AlbumEditor" component={AlbumEditorScreen} />
         <Stack.Screen name="PhotoEditor" component={PhotoEditorScreen} />
         <Stack.Screen name="ChoreEditor" component={ChoreEditorScreen} />

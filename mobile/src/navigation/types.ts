@@ -1,4 +1,5 @@
 import type { LocalDate } from '@alcove/shared/calendar/dates';
+import type { ActionOf } from '@alcove/shared/contract/assistant';
 import type { TypedAccount } from '@alcove/shared/contract/calendarConnections';
 import type { EventDetails } from '@alcove/shared/contract/events';
 import type { FieldsOf } from '@alcove/shared/contract/resources';
@@ -33,6 +34,7 @@ export type RootStackParamList = {
 
   ListsOverview: undefined;
   ListDetail: { listId: string };
+  ProposedItemsEditor: { proposalId: string; action: ActionOf<'listItems'> };
   ListEditor: { listId?: string };
 
   WeekOverview: { deviceId: string; date: LocalDate; occurrenceId?: string };
@@ -40,7 +42,8 @@ export type RootStackParamList = {
 
   /** An existing occurrence is found by its id on one of the dates that it covers. */
   EventEditor:
-    { occurrenceId: string; date: LocalDate } | { draft: Partial<EventDetails>; draftId?: string };
+    | { occurrenceId: string; date: LocalDate; proposedFields?: Partial<EventDetails> }
+    | { draft: Partial<EventDetails>; draftId?: string };
   CategoryEditor: { categoryId?: string; draftId?: string };
 
   CalendarSync: undefined;

@@ -1,5 +1,6 @@
 import { createChoreAction, createEventAction } from '@alcove/shared/assistant/actions';
 import { getTargetDates, isActionOutdated } from '@alcove/shared/assistant/actionTargets';
+import { createItemsAction, getProposedItemId } from '@alcove/shared/assistant/proposedItems';
 import { listOccurrences } from '@alcove/shared/calendar/occurrences';
 import type { Proposal } from '@alcove/shared/contract/assistant';
 import { useHousehold, useRecord, useSyncClient } from '@alcove/shared/react/syncHooks';
@@ -22,8 +23,11 @@ export function useLiveProposal(proposal: Proposal): Proposal & { hasTargetChang
   // A card that was saved in an editor is confirmed even before that edit reaches the server.
   const event = useRecord('event', id);
   const chore = useRecord('chore', id);
+  const list = useRecord('list', useRecord('listItem', getProposedItemId(id, 0))?.listId);
   const editedAction =
-    (event && createEventAction(event, copy)) ?? (chore && createChoreAction(chore, copy));
+    (event && createEventAction(event, copy)) ??
+    (chore && createChoreAction(chore, copy)) ??
+    (list && createItemsAction(id, list, copy.list('listItem')));
   return editedAction && status === 'open'
     ? { id, status: 'confirmed', action: editedAction, hasTargetChanged: false }
     : { ...proposal, hasTargetChanged };

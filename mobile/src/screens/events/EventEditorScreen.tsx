@@ -24,7 +24,11 @@ function readFormProps(
   }
   const occurrence = findOccurrence(copy, params.occurrenceId, params.date, timeZone);
   if (!occurrence) return undefined;
-  return { initialDetails: getOccurrenceDetails(copy, occurrence, timeZone), occurrence };
+  return {
+    initialDetails: getOccurrenceDetails(copy, occurrence, timeZone),
+    occurrence,
+    proposedFields: params.proposedFields,
+  };
 }
 
 export function EventEditorScreen({ route, navigation }: StackScreenProps<'EventEditor'>) {

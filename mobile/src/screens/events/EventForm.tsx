@@ -32,9 +32,11 @@ export interface EventFormProps {
   occurrence?: Occurrence;
   /** The id to create a new event with. */
   draftId?: string;
+  /** Unsaved changes to `initialDetails` that the form opens with. */
+  proposedFields?: Partial<EventDetails>;
 }
 
-export function EventForm({ initialDetails, occurrence, draftId }: EventFormProps) {
+export function EventForm({ initialDetails, occurrence, draftId, proposedFields }: EventFormProps) {
   const { t } = useTranslation('events');
   const { copy, createId } = useSyncClient();
   const { timeZone } = useHousehold();
@@ -43,7 +45,7 @@ export function EventForm({ initialDetails, occurrence, draftId }: EventFormProp
   const { updateOccurrence, deleteOccurrence, scopeSheet } = useOccurrenceActions();
   const { control, formState, handleSubmit } = useForm<EventDetails>({
     resolver: zodResolver(createEventFormSchema(initialDetails, timeZone)),
-    defaultValues: initialDetails,
+    defaultValues: { ...initialDetails, ...proposedFields },
     mode: 'onChange',
   });
   const closeEditor = useEditorScreen({

@@ -15,7 +15,10 @@ interface SeriesPart {
 }
 
 /** Reads the records of the series as they stand inside the transaction. */
-async function readSeriesRecords(writer: RecordWriter, seriesIds: string[]): Promise<RecordIndex> {
+export async function readSeriesRecords(
+  writer: RecordWriter,
+  seriesIds: string[],
+): Promise<RecordIndex> {
   const storedParts = await writer.transaction
     .select({ resource: records.resource, id: records.id })
     .from(records)

@@ -1,6 +1,6 @@
+import { DEFAULT_LISTS } from '@alcove/shared/assistant/defaultLists';
 import type { RecordOf } from '@alcove/shared/contract/resources';
 import type { SentenceContext } from '../context';
-import { DEFAULT_LISTS } from '../defaultLists';
 import { CATEGORY_KEYWORDS } from '../vocabulary/events';
 import { DETERMINER } from '../vocabulary/phrases';
 import { LIST_ALIASES } from '../vocabulary/tasks';

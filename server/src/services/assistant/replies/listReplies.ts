@@ -1,8 +1,8 @@
+import { DEFAULT_LISTS, findListById } from '@alcove/shared/assistant/defaultLists';
 import { getSortedItems } from '@alcove/shared/lists/positions';
 import { sortLists } from '@alcove/shared/lists/sortLists';
 import type { CommandOf } from '../commands';
 import type { ReplyContext } from '../context';
-import { DEFAULT_LISTS, findListById } from '../defaultLists';
 import { readOpenItems } from '../householdQueries';
 import { listKeywords } from '../interpreter/text';
 import { countMatchingKeywords, getComparisonKey } from '../matching';

@@ -1,6 +1,6 @@
+import { findListById } from '@alcove/shared/assistant/defaultLists';
 import type { CommandOf } from '../../commands';
 import type { SentenceContext } from '../../context';
-import { findListById } from '../../defaultLists';
 import { countMatchingKeywords } from '../../matching';
 import { inferList } from '../intents/addItems';
 import { mentionsProduct, splitItems } from '../items';
