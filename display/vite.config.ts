@@ -5,6 +5,7 @@ import { serveSpeechModel } from './speechModelPlugin';
 
 export default defineConfig({
   base: '/wall/',
+  build: { sourcemap: true },
   plugins: [
     react(),
     serveSpeechModel(),
