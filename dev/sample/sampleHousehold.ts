@@ -51,11 +51,7 @@ export async function findSampleRegistration(
     : null;
 }
 
-/** Does nothing when the sample household exists. */
-export async function seedSampleHousehold(server: DevServer): Promise<void> {
-  const { user } = await createUserWithoutHousehold(server, TEST_LOGINS.owner.email);
-  if (user.householdId) return;
-
+export async function createSampleFamily(server: DevServer): Promise<SampleFamily> {
   const owner = await createOwner(server, {
     ...TEST_LOGINS.owner,
     name: 'The Riveras',
@@ -72,6 +68,15 @@ export async function seedSampleHousehold(server: DevServer): Promise<void> {
     frameId: await createSampleDevice(server, owner, 'frame', 'Living room'),
   };
   await createSampleDevice(server, owner, 'calendar', 'Kitchen');
+  return family;
+}
+
+/** Does nothing when the sample household exists. */
+export async function seedSampleHousehold(server: DevServer): Promise<void> {
+  const { user } = await createUserWithoutHousehold(server, TEST_LOGINS.owner.email);
+  if (user.householdId) return;
+
+  const family = await createSampleFamily(server);
   await seedEvents(family);
   await seedLists(family);
   await seedChores(family);
