@@ -8,12 +8,13 @@ import { SPOTTING_GRAMMAR, VERIFICATION_GRAMMAR, WAKE_TOKEN } from './grammars';
 const CONTEXT_SAMPLE_COUNT = toSampleCount(0.3);
 /** 4 dB. The phrase follows a pause, or is spoken over quieter speech. */
 const MIN_ONSET_RATIO = 1.6;
-const MIN_SCORE = -0.66;
+const MIN_SCORE = -0.5;
 /** Other speech fits the phrase only by shrinking the sounds that it lacks to the 0.03 s minimum. */
 const DURATION_LIMITS = [
   { phonemes: ['HH', 'EY'], minSeconds: 0.1, maxSeconds: 0.7 },
   { phonemes: ['SIL'], minSeconds: 0, maxSeconds: 0.35 },
   { phonemes: ['AE', 'AA', 'L'], minSeconds: 0.1, maxSeconds: 0.5 },
+  { phonemes: ['AE', 'AA'], minSeconds: 0.04, maxSeconds: 0.35 },
   { phonemes: ['K'], minSeconds: 0.04, maxSeconds: 0.25 },
   { phonemes: ['OW'], minSeconds: 0.08, maxSeconds: 0.7 },
 ];
