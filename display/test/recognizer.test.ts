@@ -55,9 +55,9 @@ test('rejects a sentence outside the grammar', () => {
 });
 
 test('recognises an uncommon item only once it is in the vocabulary', () => {
-  assert.deepEqual(playRecording('add-sunscreen'), ['wake', 'unknownSpeech']);
-  recognizer.setVocabulary({ listNames: [], items: ['2 Sunscreen ☀️'] });
-  assert.deepEqual(playRecording('add-sunscreen'), ['wake', 'add sunscreen']);
+  assert.deepEqual(playRecording('add-marshmallows'), ['wake', 'unknownSpeech']);
+  recognizer.setVocabulary({ listNames: [], items: ['20 Marshmallows 🔥'] });
+  assert.deepEqual(playRecording('add-marshmallows'), ['wake', 'add marshmallows']);
 });
 
 test('tolerates grammar syntax and unpronounceable text in the vocabulary', () => {

@@ -17,7 +17,8 @@ export async function speakText(text: string, volume: number, signal: AbortSigna
   const voice = findLocalVoice();
   if (!voice || volume === 0) return;
 
-  const utterance = new SpeechSynthesisUtterance(text);
+  // Some voices read a bullet as a word.
+  const utterance = new SpeechSynthesisUtterance(text.replaceAll('\n•', ','));
   utterance.voice = voice;
   utterance.volume = volume / 100;
   const timeout = AbortSignal.timeout(MIN_TIMEOUT_MS + text.length * TIMEOUT_MS_PER_CHARACTER);

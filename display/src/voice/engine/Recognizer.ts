@@ -1,7 +1,7 @@
 import createEngine, { type Endpointer } from 'soundswallower';
 import { normalizePhrase, type Vocabulary } from '../phrases';
 import { concatSamples, SAMPLE_RATE, toFrameCount } from './audio';
-import { containsSpeech, isConfidentWord } from './confidence';
+import { getConfidentText, isWakePhraseOnly } from './confidence';
 import { findWakePhrase } from './findWakePhrase';
 import { GrammarDecoder } from './GrammarDecoder';
 import { createCommandGrammar, WAKE_TOKEN } from './grammars';
@@ -97,15 +97,15 @@ export class Recognizer {
       return undefined;
     const samples = concatSamples(this.frames);
     this.discardSpeech();
-    const tokens = this.decoder
-      .decode(concatSamples([this.wakeSamples, samples]), this.commandGrammar)
-      .filter(({ text }) => text !== WAKE_TOKEN);
-    if (!containsSpeech(tokens)) return undefined;
+    const tokens = this.decoder.decode(
+      concatSamples([this.wakeSamples, samples]),
+      this.commandGrammar,
+    );
+    if (isWakePhraseOnly(tokens)) return undefined;
 
     this.setMode({ name: 'wake' });
-    return tokens.every(isConfidentWord)
-      ? { type: 'transcript', text: tokens.map(({ text }) => text).join(' ') }
-      : { type: 'unknownSpeech', samples };
+    const text = getConfidentText(tokens);
+    return text ? { type: 'transcript', text } : { type: 'unknownSpeech', samples };
   }
 
   private checkTimeout(): RecognizerEvent | undefined {

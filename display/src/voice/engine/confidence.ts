@@ -1,5 +1,5 @@
 import type { Token } from './GrammarDecoder';
-import { GARBAGE_PREFIX } from './grammars';
+import { GARBAGE_PREFIX, WAKE_TOKEN } from './grammars';
 
 /** Correctly recognised words score about this or better. */
 const EXPECTED_SCORE = -0.43;
@@ -9,13 +9,24 @@ function isGarbage({ text }: Token): boolean {
   return text.startsWith(GARBAGE_PREFIX);
 }
 
-/** A lone phoneme is a breath, a knock or the echo of the wake phrase. */
-export function containsSpeech(tokens: Token[]): boolean {
-  return tokens.length > 1 || !tokens.every(isGarbage);
-}
-
 /** False for a word that the grammar forced onto other speech, as "sleep" in "go to school". */
-export function isConfidentWord(token: Token): boolean {
+function isConfidentWord(token: Token): boolean {
   const deficit = (EXPECTED_SCORE - token.score) * token.seconds;
   return !isGarbage(token) && deficit < MAX_LOG_LIKELIHOOD_DEFICIT;
+}
+
+function omitWakePhrase(tokens: Token[]): Token[] {
+  return tokens.filter(({ text }) => text !== WAKE_TOKEN);
+}
+
+/** A lone phoneme is a breath, a knock or an echo. Speech that fits no path yields no tokens. */
+export function isWakePhraseOnly(tokens: Token[]): boolean {
+  const otherTokens = omitWakePhrase(tokens);
+  return tokens.length > 0 && otherTokens.length <= 1 && otherTokens.every(isGarbage);
+}
+
+/** Returns the words after the wake phrase, or an empty string if any of them is doubtful. */
+export function getConfidentText(tokens: Token[]): string {
+  const words = omitWakePhrase(tokens);
+  return words.every(isConfidentWord) ? words.map(({ text }) => text).join(' ') : '';
 }

@@ -30,32 +30,53 @@
 }
 .transcript,
 .answer {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
   overflow: hidden;
 }
 .transcript {
-  max-height: 2lh;
+  -webkit-line-clamp: 2;
   margin-bottom: 0.3rem;
   font-size: 1.8rem;
   color: var(--secondary);
-
-  &::first-letter {
-    text-transform: uppercase;
-  }
 }
 .answer {
-  display: -webkit-box;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 11;
+  -webkit-line-clamp: 6;
   font-size: 3rem;
   font-weight: 600;
-  line-height: 1.2;
   letter-spacing: -0.01em;
   white-space: pre-line;
 
-  &[data-long='true'] {
+  &[data-long='true'],
+  .panel:has(article) & {
     font-size: 2.2rem;
-    font-weight: 500;
-    line-height: 1.3;
+  }
+  /* The card repeats the answer and needs the space. */
+  .panel:has(article) & {
+    -webkit-line-clamp: 2;
+
+    @media (orientation: portrait) {
+      -webkit-line-clamp: 6;
+    }
+  }
+}
+.items {
+  display: grid;
+  gap: 0.5rem 3rem;
+  padding-left: 2rem;
+  overflow-y: auto;
+  scrollbar-color: var(--secondary) transparent;
+  font-size: 2.2rem;
+  list-style: disc;
+
+  &:has(:nth-child(7)) {
+    grid-template-columns: 1fr 1fr;
+  }
+  ::marker {
+    color: var(--accent);
+  }
+  @media (orientation: landscape) {
+    margin-left: 7rem;
   }
 }
 .close {

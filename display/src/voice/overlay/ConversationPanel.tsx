@@ -9,7 +9,8 @@ import styles from './ConversationPanel.module.css';
 import { PhaseIndicator } from './PhaseIndicator';
 import { ProposalCard } from './ProposalCard';
 
-const LONG_ANSWER_LENGTH = 90;
+const LONG_ANSWER_LENGTH = 60;
+const ITEM_SEPARATOR = '\n• ';
 
 interface ConversationPanelProps {
   conversation: Conversation;
@@ -23,6 +24,7 @@ export function ConversationPanel({ conversation, input }: ConversationPanelProp
   useEffect(() => (phase === 'listening' ? duckVolume() : undefined), [phase]);
 
   const [proposal] = proposals;
+  const [summary = '', ...items] = text.split(ITEM_SEPARATOR);
   const needsExamples = phase === 'listening' && !transcript && !proposal && choices.length === 0;
   const suggestions = needsExamples ? t('examples', { returnObjects: true }) : choices;
   return (
@@ -31,8 +33,8 @@ export function ConversationPanel({ conversation, input }: ConversationPanelProp
         <PhaseIndicator phase={phase} input={input} />
         <div className={styles.texts} aria-live="polite">
           {transcript && <p className={styles.transcript}>{t('transcript', { transcript })}</p>}
-          <p className={styles.answer} data-long={text.length > LONG_ANSWER_LENGTH || !!proposal}>
-            {text || t(phase === 'listening' ? 'listening' : 'thinking')}
+          <p className={styles.answer} data-long={summary.length > LONG_ANSWER_LENGTH}>
+            {summary || t(phase === 'listening' ? 'listening' : 'thinking')}
           </p>
         </div>
         <button
@@ -43,6 +45,13 @@ export function ConversationPanel({ conversation, input }: ConversationPanelProp
           <X size="2rem" />
         </button>
       </header>
+      {items.length > 0 && (
+        <ul className={styles.items} tabIndex={0}>
+          {items.map((item, index) => (
+            <li key={index}>{item}</li>
+          ))}
+        </ul>
+      )}
       {proposal && (
         <ProposalCard
           action={proposal.action}

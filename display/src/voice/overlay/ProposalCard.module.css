@@ -15,12 +15,13 @@
   }
   footer {
     display: flex;
+    flex-wrap: wrap;
     align-items: center;
     gap: 1rem;
 
     p {
       display: grid;
-      flex: 1;
+      flex: 100 0 auto;
       font-size: 1.7rem;
       color: var(--secondary);
     }
@@ -55,9 +56,15 @@
   width: 100%;
   color: var(--accent);
 }
+.buttons {
+  display: flex;
+  flex: 1;
+  gap: 1rem;
+  white-space: nowrap;
+}
 .cancel,
 .confirm {
-  flex: none;
+  flex: 1;
   min-height: 44px;
   padding: 1rem 2.4rem;
   border-radius: 1rem;

@@ -80,16 +80,18 @@ export function ProposalCard({ action, remainingCount, phase, onDecide }: Propos
             <span>{t('voice:remainingCards', { count: remainingCount })}</span>
           )}
         </p>
-        {(['cancel', 'confirm'] as const).map((decision) => (
-          <button
-            key={decision}
-            className={styles[decision]}
-            disabled={phase === 'thinking'}
-            onClick={() => onDecide(decision)}
-          >
-            {t(decision)}
-          </button>
-        ))}
+        <div className={styles.buttons}>
+          {(['cancel', 'confirm'] as const).map((decision) => (
+            <button
+              key={decision}
+              className={styles[decision]}
+              disabled={phase === 'thinking'}
+              onClick={() => onDecide(decision)}
+            >
+              {t(decision)}
+            </button>
+          ))}
+        </div>
       </footer>
     </article>
   );
