@@ -3,16 +3,16 @@ import { GARBAGE_PREFIX, WAKE_TOKEN } from './grammars';
 
 /** Correctly recognised words score about this or better. */
 const EXPECTED_SCORE = -0.43;
-const MAX_LOG_LIKELIHOOD_DEFICIT = 0.05;
+const MAX_WORD_DEFICIT = 0.05;
+const MAX_TOTAL_DEFICIT = 0.075;
 
 function isGarbage({ text }: Token): boolean {
   return text.startsWith(GARBAGE_PREFIX);
 }
 
-/** False for a word that the grammar forced onto other speech, as "sleep" in "go to school". */
-function isConfidentWord(token: Token): boolean {
-  const deficit = (EXPECTED_SCORE - token.score) * token.seconds;
-  return !isGarbage(token) && deficit < MAX_LOG_LIKELIHOOD_DEFICIT;
+/** Large for a word that the grammar forced onto other speech, as "sleep" in "go to school". */
+function getLogLikelihoodDeficit({ score, seconds }: Token): number {
+  return Math.max(0, EXPECTED_SCORE - score) * seconds;
 }
 
 function omitWakePhrase(tokens: Token[]): Token[] {
@@ -28,5 +28,10 @@ export function isWakePhraseOnly(tokens: Token[]): boolean {
 /** Returns the words after the wake phrase, or an empty string if any of them is doubtful. */
 export function getConfidentText(tokens: Token[]): string {
   const words = omitWakePhrase(tokens);
-  return words.every(isConfidentWord) ? words.map(({ text }) => text).join(' ') : '';
+  const deficits = words.map(getLogLikelihoodDeficit);
+  const isDoubtful =
+    words.some(isGarbage) ||
+    Math.max(...deficits) >= MAX_WORD_DEFICIT ||
+    deficits.reduce((sum, deficit) => sum + deficit, 0) >= MAX_TOTAL_DEFICIT;
+  return isDoubtful ? '' : words.map(({ text }) => text).join(' ');
 }
