@@ -2,7 +2,7 @@ import { getRootMeanSquare, toSampleCount } from './audio';
 import type { GrammarDecoder, Token } from './GrammarDecoder';
 import { SPOTTING_GRAMMAR, VERIFICATION_GRAMMAR, WAKE_TOKEN } from './grammars';
 
-// These thresholds and the grammars' probabilities come from `npm run probe:wake -- tuning`.
+// Check a change to these thresholds or the grammars with `npm run probe:wake -- tuning`.
 
 /** The audio on each side of a candidate that tells "Hey Alcove" from "they all go home". */
 const CONTEXT_SAMPLE_COUNT = toSampleCount(0.3);
