@@ -4,7 +4,7 @@ import { getRecordKey, getResourceDefinition, type ResourceName } from '../contr
 import type { Operation, RecordIdentity, RecordSnapshot } from '../contract/sync';
 import { RecordIndex } from './RecordIndex';
 
-type PendingChange = UntypedChange & { editedAtMs: number };
+type PendingChange = UntypedChange & { operation: Operation };
 
 /** What screens draw: the records that the server confirmed, with the queued edits on top. */
 export class HouseholdCopy extends RecordIndex {
@@ -12,6 +12,7 @@ export class HouseholdCopy extends RecordIndex {
   private readonly pendingChanges = new Map<string, PendingChange[]>();
   private readonly versions = new Map<ResourceName, number>();
   private readonly listeners = new Set<() => void>();
+  private pendingOperations = new Set<Operation>();
 
   constructor(private readonly actorId: string) {
     super();
@@ -37,18 +38,34 @@ export class HouseholdCopy extends RecordIndex {
     this.recomputeRecords([...discarded, ...snapshots]);
   }
 
+  /** Recomputes only the records of operations that were added, at the end, or removed. */
   setPendingOperations(operations: readonly Operation[]): void {
-    const previousChanges = [...this.pendingChanges.values()].flat();
-    const changes = operations.flatMap(({ changes, editedAtMs }) =>
-      changes.map((change) => ({ ...change, editedAtMs })),
-    );
-    this.pendingChanges.clear();
-    for (const change of changes) {
+    const previous = this.pendingOperations;
+    const current = new Set(operations);
+    const added = operations.filter((operation) => !previous.has(operation));
+    const removed = [...previous].filter((operation) => !current.has(operation));
+
+    this.pendingOperations = current;
+    added.forEach((operation) => this.addPendingChanges(operation));
+    removed.forEach((operation) => this.removePendingChanges(operation));
+    this.recomputeRecords([...added, ...removed].flatMap(({ changes }) => changes));
+  }
+
+  private addPendingChanges(operation: Operation): void {
+    for (const change of operation.changes) {
       const recordChanges = this.pendingChanges.get(getRecordKey(change)) ?? [];
-      recordChanges.push(change);
+      recordChanges.push({ ...change, operation });
       this.pendingChanges.set(getRecordKey(change), recordChanges);
     }
-    this.recomputeRecords([...previousChanges, ...changes]);
+  }
+
+  private removePendingChanges(operation: Operation): void {
+    for (const recordKey of operation.changes.map(getRecordKey)) {
+      const recordChanges = this.pendingChanges.get(recordKey) ?? [];
+      const remainingChanges = recordChanges.filter((change) => change.operation !== operation);
+      if (remainingChanges.length > 0) this.pendingChanges.set(recordKey, remainingChanges);
+      else this.pendingChanges.delete(recordKey);
+    }
   }
 
   private recomputeRecords(identities: readonly RecordIdentity[]): void {
@@ -77,7 +94,7 @@ export class HouseholdCopy extends RecordIndex {
     if (change.action === 'update') return data && { ...data, ...change.fields };
     const serverFields = getResourceDefinition(change.resource).initializeServerFields?.({
       actorId: this.actorId,
-      editedAtMs: change.editedAtMs,
+      editedAtMs: change.operation.editedAtMs,
     });
     return data ?? { ...change.fields, ...serverFields };
   }
