@@ -4,7 +4,7 @@ import { concatSamples, SAMPLE_RATE, toFrameCount } from './audio';
 import { getConfidentText, isWakePhraseOnly } from './confidence';
 import { findWakePhrase } from './findWakePhrase';
 import { GrammarDecoder } from './GrammarDecoder';
-import { createCommandGrammar, WAKE_TOKEN } from './grammars';
+import { createCommandGrammar } from './grammars';
 import { COMMAND_MODE, type RecognizerEvent, type RecognizerMode } from './messages';
 
 /** The voice activity detector reports speech about 0.3 s after it starts. */
