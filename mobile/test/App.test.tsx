@@ -23,6 +23,7 @@ const ROUTES = {
   ListsOverview: [undefined, 'Groceries'],
   ListDetail: [{ listId: 'shopping' }, 'Milk'],
   ListEditor: [{ listId: 'shopping' }, 'Groceries'],
+  ProposedItemsEditor: [{ action: { listId: 'shopping', items: ['Eggs'] } }, 'Eggs'],
   WeekOverview: [{ deviceId: 'calendar', date: TODAY }, 'School trip'],
   EventSearch: [{ deviceId: 'calendar' }],
   EventEditor: [{ occurrenceId: 'dentist', date: TODAY }, 'Dentist'],

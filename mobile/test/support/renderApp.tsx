@@ -35,7 +35,7 @@ export async function renderApp({ user = OWNER, responses = RESPONSES } = {}) {
     baseUrl,
     token,
     async call(endpoint) {
-      if (responses.has(endpoint)) return endpoint.response.parse(responses.get(endpoint));
+      if (responses.has(endpoint)) return responses.get(endpoint);
       throw new ApiError(NO_RESPONSE_STATUS, 'network_error', `no response for ${endpoint.path}`);
     },
   }));

@@ -117,6 +117,7 @@ const PHOTO = {
   albumId: 'summer',
   mediaUrl: '/media/beach/original.jpg',
   caption: 'Beach day',
+  status: 'ready',
   uploadedBy: 'priya',
   createdAt: NOW,
 };
@@ -137,7 +138,7 @@ const ASSISTANT_MESSAGE = {
   ]),
 };
 
-export const RESPONSES = new Map([
+const RESPONSE_BODIES = [
   [getChangesEndpoint, { ...HOUSEHOLD_PAGE, isReset: false, records: [] }],
   [getSubscriptionEndpoint, SUBSCRIPTION],
   [listPlansEndpoint, [{ ...SUBSCRIPTION, price: 99.99, currency: 'USD', trialDayCount: 0 }]],
@@ -161,4 +162,8 @@ export const RESPONSES = new Map([
       oauthRequests: { google: null, outlook: null },
     },
   ],
-]);
+];
+
+export const RESPONSES = new Map(
+  RESPONSE_BODIES.map(([endpoint, body]) => [endpoint, endpoint.response.parse(body)]),
+);
