@@ -20,5 +20,6 @@ export const albumResource = defineResource({
   permissions: MEMBER_PERMISSIONS,
   feature: 'albums',
   deviceTypes: ['frame'],
+  recipientField: 'deviceIds',
   references: { deviceIds: { resource: 'device', onDelete: 'clear' } },
 });

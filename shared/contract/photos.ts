@@ -16,9 +16,15 @@ const CAPTION_PERMISSIONS = { create: true, update: true };
 /** A caption, under its photo's id. As a record it is queued offline, merged and shown live. */
 export const photoCaptionResource = defineResource({
   fields: z.object({ text: captionSchema }),
+  serverFields: z.object({
+    /** Kept equal to the `deviceIds` of the photo's album. */
+    deviceIds: z.array(idSchema),
+  }),
+  initializeServerFields: () => ({ deviceIds: [] }),
   permissions: { owner: CAPTION_PERMISSIONS, member: CAPTION_PERMISSIONS },
   feature: 'albums',
   deviceTypes: ['frame'],
+  recipientField: 'deviceIds',
 });
 
 const photoSchema = z.object({

@@ -38,6 +38,8 @@ export interface ResourceDefinition<
   feature?: Feature;
   /** The device types that receive these records. Members receive all records. */
   deviceTypes: readonly DeviceType[];
+  /** A field that holds the id, or the ids, of the only devices that receive the record. */
+  recipientField?: string;
   /** Fields that hold the id, or an array of ids, of other records. */
   references?: Record<string, Reference>;
 }

@@ -34,6 +34,7 @@ export const videoResource = defineResource({
   }),
   permissions: { owner: { delete: true }, member: { delete: true }, device: { update: true } },
   deviceTypes: ['frame'],
+  recipientField: 'deviceId',
   references: { deviceId: { resource: 'device', onDelete: 'cascade' } },
 });
 

@@ -1,4 +1,5 @@
 import { createNotFoundError } from '@alcove/shared/contract/errors';
+import type { Album } from '@alcove/shared/photos/photoSources';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { photos } from '../../models/photos';
 import { releaseMedia } from '../media/mediaRows';
@@ -19,20 +20,27 @@ async function updateAlbumSummary(writer: RecordWriter, albumId: string, countDe
   await writer.apply([{ resource: 'album', id: albumId, action: 'update', fields }]);
 }
 
+async function listCaptions(writer: RecordWriter, photoRows: readonly { id: string }[]) {
+  const captions = await writer.getMany(
+    photoRows.map(({ id }) => ({ resource: 'photoCaption', id })),
+  );
+  return captions.list('photoCaption');
+}
+
 /** Deletes the household's photos that match `condition`, with their captions and files. */
 async function deletePhotoRows(writer: RecordWriter, condition: SQL) {
   const rows = await writer.transaction
     .delete(photos)
     .where(and(eq(photos.householdId, writer.householdId), condition))
     .returning({ id: photos.id, albumId: photos.albumId });
-  const photoIds = rows.map(({ id }) => id);
-  const captions = await writer.getMany(photoIds.map((id) => ({ resource: 'photoCaption', id })));
+  const captions = await listCaptions(writer, rows);
   await writer.apply(
-    captions
-      .list('photoCaption')
-      .map(({ id }) => ({ resource: 'photoCaption', id, action: 'delete' })),
+    captions.map(({ id }) => ({ resource: 'photoCaption', id, action: 'delete' })),
   );
-  await releaseMedia(writer, photoIds);
+  await releaseMedia(
+    writer,
+    rows.map(({ id }) => id),
+  );
   return rows;
 }
 
@@ -52,4 +60,16 @@ export async function deletePhoto(writer: RecordWriter, photoId: string): Promis
 
 export async function deleteAlbumPhotos(writer: RecordWriter, albumId: string): Promise<void> {
   await deletePhotoRows(writer, eq(photos.albumId, albumId));
+}
+
+export async function copyDevicesToCaptions(writer: RecordWriter, album: Album): Promise<void> {
+  const rows = await writer.transaction
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(eq(photos.householdId, writer.householdId), eq(photos.albumId, album.id)));
+  const captions = await listCaptions(writer, rows);
+  const fields = { deviceIds: album.deviceIds };
+  await writer.apply(
+    captions.map(({ id }) => ({ resource: 'photoCaption', id, action: 'update', fields })),
+  );
 }

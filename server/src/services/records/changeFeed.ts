@@ -28,9 +28,17 @@ async function selectFeedRows(database: Database, householdId: string, cursor: C
   return rows.length > 0 ? rows.filter((row): row is FeedRow => row.id !== null) : undefined;
 }
 
-function isReadable({ resource }: RecordSnapshot, caller: HouseholdCaller): boolean {
-  const { deviceTypes } = getResourceDefinition(resource);
-  return caller.role !== 'device' || deviceTypes.includes(caller.deviceType);
+/** Returns the record as `caller` may read it, as an array of at most one. */
+function toReadableSnapshots(
+  { resource, id, data }: FeedRow,
+  caller: HouseholdCaller,
+): RecordSnapshot[] {
+  if (caller.role !== 'device') return [{ resource, id, data }];
+  const { deviceTypes, recipientField } = getResourceDefinition(resource);
+  if (!deviceTypes.includes(caller.deviceType)) return [];
+  const isRecipient = !recipientField || [data?.[recipientField]].flat().includes(caller.id);
+  // Another device's record is sent as deleted, because this device may have received it before.
+  return [{ resource, id, data: isRecipient ? data : null }];
 }
 
 /** Reads the records that changed after `cursor`, or starts over when `cursor` is unknown. */
@@ -46,9 +54,7 @@ export async function readChangePage(
   if (!rows || !last) throw createHouseholdNotFoundError(caller.householdId);
   return {
     isReset: cursor === undefined,
-    records: rows
-      .filter((row) => isReadable(row, caller))
-      .map(({ resource, id, data }) => ({ resource, id, data })),
+    records: rows.flatMap((row) => toReadableSnapshots(row, caller)),
     cursor: { revision: last.revision, commitId: last.commitId },
     hasMore: rows.length === PAGE_SIZE,
     entitlement: caller.entitlement,

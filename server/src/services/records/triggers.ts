@@ -8,13 +8,13 @@ import { deviceRemovalTrigger } from '../devices/deviceRemovalTrigger';
 import { outsideEventTrigger } from '../events/outsideEventTrigger';
 import { seriesEventTrigger, seriesSkipTrigger } from '../events/seriesTriggers';
 import { memberTrigger } from '../households/memberTrigger';
-import { albumDeletionTrigger, photoCaptionTrigger } from '../photos/photoTriggers';
+import { albumTrigger, photoCaptionTrigger } from '../photos/photoTriggers';
 import { eventPlaceTrigger } from '../places/eventPlaceTrigger';
 import { videoTrigger } from '../videos/videoTrigger';
 import type { RecordTrigger } from './RecordWriter';
 
 export const RECORD_TRIGGERS: readonly RecordTrigger[] = [
-  albumDeletionTrigger,
+  albumTrigger,
   categoryRestorationTrigger,
   choreCheckTrigger,
   connectionRemovalTrigger,
