@@ -118,6 +118,8 @@ const SENTENCES_BY_KIND = {
     'tomorrow’s appointments',
     'do we need milk',
     'read my list',
+    'soccer tomorrow?',
+    'the party on friday what time is it',
     'who has the most points',
   ],
   clarify: [
@@ -133,6 +135,14 @@ const SENTENCES_BY_KIND = {
     'will it rain on saturday',
     'turn off the lights at ten pm',
     'see you on monday',
+    'mondays are the worst',
+    'almost friday',
+    'I’m dreading thursday',
+    'have coffee ready at six am',
+    'weather for sunday at 3pm',
+    'print the shopping list',
+    'wipe my grocery list',
+    'forget about the lunch on friday',
     'I have a headache today',
     'let Peter know dinner is at seven',
     'book a taxi for tomorrow at eight',
@@ -166,6 +176,17 @@ for (const [text, expected] of cases) {
 
 test('every example that the chat offers is understood', async () => {
   for (const text of EXAMPLE_MESSAGES) assert.match((await getReply(text)).kind, /proposal|answer/);
+});
+
+test('a dated sentence that is not understood is offered as an explicit request', async () => {
+  const { choices } = await getReply('Maya gets braces monday');
+  assert.equal((await getSummary(choices[0])).title, 'Maya gets braces');
+});
+
+test('a message of 1,000 repetitive characters gets a reply', async () => {
+  for (const unit of ['a', '1 h ', 'and ', 'mon, ', 'no wait ', 'vet at 3 and ']) {
+    assert.notEqual((await getReply(unit.repeat(1000).slice(0, 1000))).text, '');
+  }
 });
 
 test('a numeric date follows the locale', async () => {

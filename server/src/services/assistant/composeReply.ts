@@ -7,7 +7,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { Command, Topic } from './commands';
 import type { ReplyContext } from './context';
-import { interpretMessage } from './interpreter/interpretMessage';
+import { interpretMessage, suggestEventRequest } from './interpreter/interpretMessage';
 import type { LanguageModel } from './model/languageModel';
 import type { Outcome } from './replies/outcome';
 import { resolveCommand, resolveNote } from './replies/resolveCommand';
@@ -34,6 +34,13 @@ async function resolveCommands(commands: Command[], context: ReplyContext): Prom
   return outcomes.filter((outcome) => outcome !== undefined);
 }
 
+function explainMisunderstanding(message: string, context: ReplyContext): Outcome {
+  const request = suggestEventRequest(message, context);
+  return request
+    ? { ...resolveNote('unclearEvent'), choices: [request] }
+    : resolveNote('unsupported');
+}
+
 async function consultModel(
   { text, topics, model, signal }: TurnInput,
   context: ReplyContext,
@@ -42,7 +49,7 @@ async function consultModel(
     (await model?.interpretMessage(text, topics, context, signal)) ?? {};
   const outcomes = await resolveCommands(commands, context);
   if (outcomes.length > 0) return outcomes;
-  return [answer ? { kind: 'answer', text: answer } : resolveNote('unsupported')];
+  return [answer ? { kind: 'answer', text: answer } : explainMisunderstanding(text, context)];
 }
 
 function combineOutcomes(outcomes: Outcome[]): Omit<Turn, 'closure'> {

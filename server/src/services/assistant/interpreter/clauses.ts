@@ -6,6 +6,7 @@ import { extractList } from './mentions';
 import { normalizeSentence } from './normalizeSentence';
 import { parseSentence } from './parseSentence';
 import { startsWithRequest } from './sentence';
+import { MAX_CLAUSE_LENGTH } from './text';
 
 /** Bounds the work for one message, since each boundary is tried by parsing both of its sides. */
 const MAX_BOUNDARY_COUNT = 12;
@@ -73,8 +74,11 @@ export function parseClauses(text: string, context: SentenceContext): Command[] 
   const commands: Command[] = [];
   let startIndex = 0;
   for (const { 0: boundary, index } of [...text.matchAll(BOUNDARY)].slice(-MAX_BOUNDARY_COUNT)) {
+    if (index - startIndex > MAX_CLAUSE_LENGTH) break;
     const headText = normalizeSentence(text.slice(startIndex, index));
-    const tailText = normalizeSentence(text.slice(index + boundary.length));
+    const tailText = normalizeSentence(
+      text.slice(index + boundary.length, index + MAX_CLAUSE_LENGTH),
+    );
     if (ENDS_WITH_WEEKDAY.test(headText) && STARTS_WITH_WEEKDAY.test(tailText)) continue;
     const head = parseCompleteClause(headText, context);
     const tail = head && parseCompleteClause(tailText, context);

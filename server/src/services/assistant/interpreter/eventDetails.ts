@@ -23,7 +23,7 @@ const REMINDER_PREAMBLE =
 const INVITATION =
   /^send (?:out )?an? (?:calendar |meeting )?(?:invite|invitation|request)(?: out)? to ([^\n]+?)(?: for (\w[^\n]*?))?(?=(?: for)? ?\n|$)/i;
 const DANGLING_WORD =
-  /(?:[,:;.(-]|(?:^| )(?:is|are|will be|(?:that|which) is|starts?|begins?|happening|scheduled|for|at|the|an?|and|of|my|from|to))$|^[,:;.)-]/i;
+  /(?:[,:;.(-]|(?:^| )(?:is|are|will be|(?:that|which|it) is|starts?|begins?|happening|scheduled|for|at|the|an?|and|of|my|from|to))$|^[,:;.)-]/i;
 const LOCATION =
   /(?<!\b(?:[Ll]ook|[Ll]ooking|good) )\b(?:[Aa]t|(?<!(?:[Cc]heck|[Tt]urn|[Hh]and) )in(?= (?:the |room |conference |\p{Lu}))|on(?= [Zz]oom)) (?!\d+$)(?<place>[^\n,]+?)(?= (?:with|for|to|about|and then)\b| ?[\n,]|$)/u;
 const NEEDS_PLACE = compilePattern`^(?:${EVENT_KIND}|be|meet|stop|arrive|)$`;

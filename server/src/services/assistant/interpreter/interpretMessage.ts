@@ -1,8 +1,12 @@
+import { TEXT_LIMITS } from '@alcove/shared/contract/limits';
 import type { Command, Topic } from '../commands';
 import type { SentenceContext } from '../context';
 import { parseClauses } from './clauses';
 import { parseFollowUp } from './followUps';
+import { mayDescribeEvent } from './intents/addEvent';
+import { normalizeSentence } from './normalizeSentence';
 import { parseReference } from './references';
+import { analyzeSentence, startsWithRequest } from './sentence';
 
 interface Interpretation {
   /** Empty when the message is not understood. */
@@ -23,4 +27,13 @@ export function interpretMessage(
   if (commands[0]?.intent === 'note') return { commands };
   const followUp = parseFollowUp(message, topics, commands, context);
   return followUp ? { commands: [followUp.command], continuedTopic: followUp.topic } : { commands };
+}
+
+/** Rewords a message that was not understood as an explicit request, if it may describe an event. */
+export function suggestEventRequest(message: string, context: SentenceContext): string | undefined {
+  if (message.length > TEXT_LIMITS.eventTitle) return undefined;
+  const sentence = analyzeSentence(normalizeSentence(message), context);
+  return mayDescribeEvent(sentence, context) && !startsWithRequest(sentence.text)
+    ? `Add ${sentence.text}`
+    : undefined;
 }

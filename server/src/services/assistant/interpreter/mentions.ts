@@ -9,15 +9,27 @@ import { extractMatch, listWords, removeAccents, type Extraction } from './text'
 
 const LIST_PREPOSITION = '(?:on ?to|to|on|into|in|from|off(?: of)?|under)';
 const UNKNOWN_LIST = compilePattern`\b(?:${LIST_PREPOSITION} (?:${DETERMINER} )?(?<name>(?:(?!to |on )[\w'-]+ ){0,2})|${DETERMINER} |(?<=^(?:check|read|show|open|update) ))list\b(?<subject> (?:of|called|named) .*)?`;
+const LEADING_PREPOSITION = compilePattern`^${LIST_PREPOSITION} `;
 const CATEGORY_HINTS = Object.entries(CATEGORY_KEYWORDS).map(([names, keywords]) => ({
   namePattern: compilePattern`\b(?:${names})\b`,
   keywordPattern: compilePattern`\b${keywords}\b`,
 }));
 
+function listNameWords(name: string): string[] {
+  return listWords(name).filter((word) => /[\p{L}\d]/u.test(word));
+}
+
 /** Matches `name` whatever its accents, punctuation and emoji. Only letters and digits are embedded. */
 function buildNamePattern(name: string): string {
-  const words = listWords(name).filter((word) => /[\p{L}\d]/u.test(word));
+  const words = listNameWords(name);
   return words.length > 0 ? `(?<!\\w)${words.join('(?:\\W{0,3}| and )')}` : '(?!)';
+}
+
+/** A cheap test that spares compiling a pattern for each name that `text` cannot contain. */
+function createNameFilter(text: string) {
+  const searchableText = removeAccents(text).toLowerCase();
+  return ({ name }: { name: string }) =>
+    listNameWords(name).every((word) => searchableText.includes(word));
 }
 
 /** Extracts the members that `text` names in full or by first name, possessives included. */
@@ -29,7 +41,7 @@ export function extractMembers(text: string, { records }: SentenceContext): Extr
       id,
       name: /^\S+(?= )/.exec(displayName)?.[0] ?? '',
     })),
-  ].filter(({ name }) => name);
+  ].filter(createNameFilter(text));
   const memberIds = new Set<string>();
   let remainder = text;
   for (const { id, name } of candidates.sort(
@@ -82,15 +94,24 @@ export interface ListMention {
   hasUnknownName?: boolean;
   /** The name only opens the sentence, as in "shopping Saturday at 10". */
   isWeak?: boolean;
+  /** "To the list" or "list: …", "from the list", or "read the list". */
+  role: 'destination' | 'source' | 'object';
+}
+
+function getListRole({ 0: phrase, index }: RegExpExecArray): ListMention['role'] {
+  if (/^(?:from|off) /i.test(phrase)) return 'source';
+  return index === 0 || LEADING_PREPOSITION.test(phrase) ? 'destination' : 'object';
 }
 
 export function extractList(
   text: string,
   context: SentenceContext,
 ): Extraction<ListMention | undefined> {
+  const mayOccur = createNameFilter(text);
   const lists = context.records
     .list('list')
-    .toSorted((first, second) => second.name.length - first.name.length);
+    .filter(({ name }) => mayOccur({ name: name.replace(/ list$/i, '') }))
+    .sort((first, second) => second.name.length - first.name.length);
   const candidates = [
     ...lists.map((list) => ({ list, name: buildNamePattern(list.name.replace(/ list$/i, '')) })),
     { list: findListOfKind('shopping', context), name: LIST_ALIASES.shopping },
@@ -101,7 +122,12 @@ export function extractList(
       text,
       compilePattern`(?:\b${LIST_PREPOSITION} )?(?:\b(?:${DETERMINER}|today|tomorrow) (?:(?:weekly|current|grocery) )?)?(?:${name} ?lists?|list (?:of|for|called) ${name})\b|\b(?:my|our) ${name}$|\b${LIST_PREPOSITION} (?:${DETERMINER} )?${name}s?(?=$|[,:]| (?:too|as well|add|put|for)\b)|^${name} ?[:-]|^(?<weak>(?:${DETERMINER} )?${name})(?= |$)`,
     );
-    return value ? { value: { list, isWeak: value.groups?.weak !== undefined }, remainder } : [];
+    return value
+      ? {
+          value: { list, isWeak: value.groups?.weak !== undefined, role: getListRole(value) },
+          remainder,
+        }
+      : [];
   });
   const strongMention = mentions.find(({ value }) => !value.isWeak);
   if (strongMention) return strongMention;
@@ -109,7 +135,10 @@ export function extractList(
   const { value, remainder } = extractMatch(text, UNKNOWN_LIST);
   if (!value) return mentions[0] ?? { value: undefined, remainder };
   return {
-    value: { hasUnknownName: Boolean(value.groups?.name || value.groups?.subject) },
+    value: {
+      hasUnknownName: Boolean(value.groups?.name || value.groups?.subject),
+      role: getListRole(value),
+    },
     remainder,
   };
 }
@@ -120,7 +149,8 @@ export function extractCategory(
   { records }: SentenceContext,
 ): Extraction<string | undefined> {
   const categories = records.list('category');
-  for (const { id, name } of categories) {
+  const candidates = categories.filter(createNameFilter(text));
+  for (const { id, name } of candidates) {
     const namePattern = buildNamePattern(name);
     const { value, remainder } = extractMatch(
       text,
@@ -130,7 +160,7 @@ export function extractCategory(
   }
   const hints = CATEGORY_HINTS.filter(({ keywordPattern }) => keywordPattern.test(text));
   const category =
-    categories.find(({ name }) =>
+    candidates.find(({ name }) =>
       compilePattern`${buildNamePattern(name)}(?!\w)`.test(removeAccents(text)),
     ) ??
     hints.flatMap(({ namePattern }) => categories.filter(({ name }) => namePattern.test(name)))[0];

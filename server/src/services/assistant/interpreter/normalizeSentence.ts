@@ -1,3 +1,4 @@
+import { EVENT_NOUN } from '../vocabulary/events';
 import {
   ADD_VERB,
   CLOSER,
@@ -10,7 +11,7 @@ import {
   WISH,
 } from '../vocabulary/phrases';
 import { compileGlobalPattern, compilePattern } from '../vocabulary/terms';
-import { DAY_NAME } from '../vocabulary/time';
+import { DAY_NAME, WEEKDAY } from '../vocabulary/time';
 import { SPELLING_RULES } from './spelling';
 import { applyRewriteRules, stripRepeatedly, type RewriteRule } from './text';
 
@@ -23,6 +24,7 @@ const REWRITE_RULES: RewriteRule[] = [
   [/(?<!\w)@ ?|@(?=\d)/g, ' at '],
   [/(?<![a-z])([ap])\. ?m\b\.?/gi, '$1m'],
   [/\b(today|tomorrow|tonight)'?s\b/gi, '$1'],
+  [compileGlobalPattern`(?<!\b(?:on|every) )\b(${WEEKDAY})'s(?= (?!at|from)[a-z])`, '$1'],
   [compileGlobalPattern`(?:, )?\b(?:${HESITATION}|please|pls|plz)\b,?`, ' '],
   ...SPELLING_RULES,
   [/^\+ ?|\b(?:(?:how|what) about|would you mind) (?:adding|putting) /i, 'add '],
@@ -30,7 +32,7 @@ const REWRITE_RULES: RewriteRule[] = [
   [/\b(?:can|could) we get /i, 'get '],
   [/ '?n'? (?=[a-z])/g, ' and '],
   [/ t[ow]o (?=(?:the|my|our) (?:\S+ )?list)/gi, ' to '],
-  [compilePattern`^(${DAY_NAME}|(?:this|next) \w+)\?$`, 'what is on $1'],
+  [compilePattern`^((?:${EVENT_NOUN} ){0,2}(?:${DAY_NAME}|(?:this|next) \w+))\?$`, 'is there $1'],
   [/ +/g, ' '],
 ];
 

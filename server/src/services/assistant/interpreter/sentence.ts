@@ -6,6 +6,7 @@ import {
   DELETE_VERB,
   FOREIGN_TOPIC,
   LOOKUP_VERB,
+  QUESTION_ENDING,
   QUESTION_OPENER,
   REMIND_PHRASE,
   SCHEDULE_VERB,
@@ -47,14 +48,14 @@ export interface FollowUp extends Sentence {
   missingPart?: MissingPart;
 }
 
-const QUESTION = compilePattern`^${QUESTION_OPENER}\b`;
+const QUESTION = compilePattern`^${QUESTION_OPENER}\b|\b${QUESTION_ENDING}$`;
 const QUESTION_AFTER_TIME = compilePattern`^[\s,]+(?=wh|any|do )${QUESTION_OPENER}\b`;
 const CONDITIONAL_REMINDER = /^when .* remind (?:me|us) to /i;
-const LOOKUP = compilePattern`^${LOOKUP_VERB}\b(?! (?:me )?an? (?:remind|alert|notif))`;
+const LOOKUP = compilePattern`^${LOOKUP_VERB}\b(?! (?:me )?an? (?:remind|alert|notif|heads))`;
 const FOREIGN_TOPIC_PATTERN = compilePattern`\b${FOREIGN_TOPIC}\b`;
 const PLURAL_SUBJECT =
   /\b(?:schedule|agenda|events|meetings|appointments|reminders|calendar (?:for|at|between))\b/i;
-const REQUEST = compilePattern`^(?:${QUESTION_OPENER}|${ADD_VERB}|${SCHEDULE_VERB}|${REMIND_PHRASE}|${DELETE_VERB}|${CHECK_VERB} off|move|reschedule|assign|(?:i|we) (?:also )?need|we(?:'re| are) out of)\b`;
+const REQUEST = compilePattern`^(?:${QUESTION_OPENER}|${ADD_VERB}|${SCHEDULE_VERB}|${REMIND_PHRASE}|${DELETE_VERB}|${CHECK_VERB} off|move|reschedule|postpone|assign|(?:i|we) (?:also )?need|we(?:'re| are) out of)\b`;
 
 export function analyzeSentence(text: string, context: SentenceContext): Sentence {
   const { value: schedule, remainder } = extractSchedule(text, context);

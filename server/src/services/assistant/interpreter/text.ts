@@ -4,6 +4,9 @@ import { compilePattern } from '../vocabulary/terms';
 /** Marks where a stage removed a phrase. Messages are single lines, so they never contain it. */
 export const GAP = '\n';
 
+/** Only an enumeration of items is longer, so the costly stages read no further. */
+export const MAX_CLAUSE_LENGTH = 250;
+
 /** A value read from a sentence, and the sentence with a `GAP` in place of its phrase. */
 export interface Extraction<Value> {
   value: Value;

@@ -13,9 +13,13 @@ export const NO_REPEAT = defineTerms(`
   ${SINGLE_SCOPE}, once, (?:a )?one[ -](?:off|time)(?: only)?,
   not (?:repeating|recurring|weekly|daily|monthly|every \\w+)`);
 
+export const REMOVAL_WISH =
+  '(?:needs? to|has to|should|can|must) be (?:deleted|removed|cancell?ed|erased|taken off)';
+
 /** Reports that an event will not take place. */
 export const CANCELLATION = defineTerms(`
-  (?:(?:is|are|was|got|has been) )?(?:cancell?ed|called off), (?:is not|isn'?t|not) (?:happening|on)`);
+  (?:(?:is|are|was|got|has been) )?(?:cancell?ed|called off), ${REMOVAL_WISH}, (?:removed|deleted)$,
+  (?:delete|remove|cancel|erase) (?:it|them|that), (?:is not|isn'?t|not) (?:happening|on)`);
 
 /** Reports that an item or a chore is done. */
 export const COMPLETION_VERB = defineTerms(`

@@ -29,7 +29,8 @@ export const EVENT_NOUN = defineTerms(`
   coffee with, drinks with, barbecue, bbq, picnic, potluck, play ?date, sleepover, haircut, vet, recital,
   concert, (?<=\\w )show, rehearsal, piano, guitar, violin, choir, band, scouts, club, camp, camping, church, flight,
   vacation, holiday, festival, funeral, ceremony, \\w+ night, (?:pa?jama|sports|field|snow|trash|garbage|bin|moving|spirit|inset|last|first) day, babysitter, pick-?up, drop-?off, due,
-  pay ?days?, oil change, plumber, electrician, inspection, open house, workshop, seminar, training, meet`);
+  pay ?days?, oil change, plumber, electrician, inspection, open house, workshop, seminar, training, meet,
+  parade, sale, hike, fair, fundraiser, audition, orientation, outing, retreat, tour, get-?together, massage, cleaners?, nanny`);
 
 export const CALENDAR_NOUN = defineTerms(
   'calendars?, schedules?, agenda, diary, planner, itinerary',
@@ -54,4 +55,4 @@ export const AGENDA_WORD = defineTerms(`
   ${CALENDAR_NOUN}, ${ENTRY_NOUN}, scheduled, planned, plans?, booked, set, going, happening, coming, upcoming,
   pending, important, special, exactly, rundown, overview, summary, location, lined, doing, look, looks, looking, like, time, date, day, week, month, long, many, much, start, starts,
   begin, begins, end, ends, finish, list, know, see, seeing, let, need, needs,
-  remind, reminded, details?, information, info, known, supposed, until, left, first, last, anywhere, go`);
+  remind, reminded, details?, information, info, known, supposed, until, left, first, last, anywhere, go, right`);

@@ -3,6 +3,7 @@ export const NOTES = {
   help: 'I can add events, list items and chores, move or tick them off, and tell you what’s on. Try one of these.',
   unsupported:
     'I can’t help with that. I can look after your calendar, lists and chores. Try one of these.',
+  unclearEvent: 'I’m not sure what you need. If that’s for the calendar, begin with “Add”.',
   thanks: 'You’re welcome.',
   dismiss: 'OK, I won’t change anything.',
   confirm: 'Nothing is saved until you choose Confirm on a card.',

@@ -20,21 +20,26 @@ export const CLOSER = defineTerms(
 );
 
 export const ADD_VERB = defineTerms(`
-  add, put, include, insert, append, stick, (?:throw|toss)(?! away| out), pop, write, jot, note, enter, place, save`);
+  add, put, include, insert, append, stick, (?:throw|toss)(?! away| out), pop, write, jot, note, enter, place, save, tack on`);
 export const SCHEDULE_VERB = defineTerms(`
   schedule, book(?! club| fair| report| group| sale| signing| swap| launch), set ?up, set, create, make(?= an? | me an? | new| appointment| reminder),
-  plan, arrange, reserve, fix(?= an? (?:meeting|appointment)), organi[sz]e, pencil, block(?! party), mark(?= (?:it|this|that|the|my|down|next|on|in|as|off)\\b|\\s*(?:\\n|$))`);
+  (?:register|log|record)(?= an? ), get(?= me an appointment), plan, arrange, reserve, fix(?= an? (?:meeting|appointment)), organi[sz]e, pencil, block(?! party), mark(?= (?:it|this|that|the|my|down|next|on|in|as|off)\\b|\\s*(?:\\n|$))`);
 export const MOVE_VERB = defineTerms(
   'move, reschedule, postpone, push, shift(?= the| my| our| it), bump, delay, change, switch, bring',
 );
-export const DELETE_VERB = defineTerms(
-  'delete, cancel, remove, erase, clear, scrap, unschedule, call off, get rid of, discard, (?:throw|toss) (?:away|out)(?=.* list)',
+/** These mean deletion only before `RECORD_OBJECT`: "wipe my list", but "wipe the table". */
+const AMBIGUOUS_DELETE_VERB = defineTerms(
+  'wipe, drop, trash, scratch, ditch, dump, kill, nix, clean, throw away, throw out, toss out',
 );
+const RECORD_OBJECT = String.raw`(?:\s+(?!at |to |off |on |in |before |after |for )\S+){0,4}\s+(?:list|event|reminder|calendar|schedule|meeting|appointment)s?\b`;
+export const DELETE_VERB = defineTerms(`
+  delete, cancel, remove, erase, clear, scrap, unschedule, call off, get rid of, discard, eliminate, exclude, omit,
+  purge, dismiss, disable, forget about, ${AMBIGUOUS_DELETE_VERB}(?=${RECORD_OBJECT})`);
 export const CHECK_VERB = defineTerms('tick, check, cross, mark, scratch, strike');
 
 export const REMINDER_NOUN = defineTerms('reminders?, alerts?, alarms?, notifications?');
 export const REMIND_PHRASE = defineTerms(`
-  remind(?: me| us)?, (?:alert|notify|ping|nudge) (?:me|us), remember, (?:don'?t|do not) (?:let (?:me|us) )?forget,
+  remind(?: me| us)?, (?:alert|notify|ping|nudge|warn) (?:me|us), give (?:me|us) a heads[ -]up, remember, (?:don'?t|do not) (?:let (?:me|us) )?forget,
   (?:i )?(?:(?:want|need|would like) to|should|must) be (?:reminded|notified|alerted), make sure (?:i|we), tell me(?= to | at ), let me know(?= at | to |\\s*\\n)`);
 
 /** Introduces something that the speaker has planned. */
@@ -60,11 +65,16 @@ export const QUESTION_OPENER = defineTerms(`
   (?:remind me|know|see|check|find out|i forgo?e?t|i wonder) (?:of |about )?(?:what|when(?! (?:i|we)\\b.*(?<!have|need|supposed) to )|where|who|which|how|if|whether),
   remind me (?:of|about) (?:all )?(?:my |our |the |any )?(?:\\w+ )?(?:schedule|agenda|plans|appointments|meetings|events)`);
 
+/** Turns a statement into a question. */
+export const QUESTION_ENDING = defineTerms(`
+  (?:what time|when|where) is (?:it|that), is (?:when|where|(?:at )?what time), (?<=^(?:i|we) have .*)right, isn'?t it, don'?t (?:i|we)`);
+
 /** Begins a question only when its object is a list, the chores or the calendar. */
 export const LOOKUP_VERB = defineTerms(`
   show, read, list, check(?! off), display, open, view, see, hear, know, find, search, repeat, recite,
-  review, give, get, tell, say, name, describe, confirm, pull up, bring up, look (?:up|at), go (?:over|through),
-  run (?:through|down), (?:brief|update|inform) me, summari[sz]e, let me (?:see|hear|have),
+  review, give, get(?!.* (?:off|onto|out of) (?:my|the|our)\\b), tell, say, name, describe, confirm, pull up, bring up, look (?:up|at), go (?:over|through),
+  run (?:through|down), (?:brief|update|inform) me, summari[sz]e, count, speak(?: out)?, fill me in, (?:walk|take|talk) me through, catch me up,
+  i (?:need|want)(?= (?:my|the|today|tomorrow) (?:\\S+ )?(?:list|schedule|agenda)(?:$| for)), let me (?:see|hear|have),
   details, information, info`);
 
 /** Begins a request for something other than a calendar, a list or a chore. */
@@ -73,7 +83,7 @@ export const FOREIGN_COMMAND = defineTerms(`
   shuffle, stream, listen, mute, unmute, turn (?!in\\b)\\w+, (?:switch|power|shut)(?: \\w+){0,3} (?:on|off|down), dim, brighten, increase,
   decrease, lower, raise, e-?mail, reply, respond, forward, compose, text, tweet, post(?! office), upload, download,
   send(?! (?:\\w+ ){0,3}(?:remind|alert|invit|notif|calendar|meeting)), search, google, navigate, translate, define,
-  spell, convert, calculate, sing, tell, give me(?! an? (?:remind|alert|notif)), show me, find, get me, read me,
+  spell, convert, calculate, sing, tell, give me(?! an? (?:remind|alert|notif|heads)), show me, find, get me(?! an? appointment), new (?:e-?mail|message|tweet|contact), read me,
   (?:book|call|order|get|reserve) (?:me )?(?:an? |the |my )?(?:taxi|cab|uber|lyft|ride|train|ticket|flight),
   order (?:me |an? |some )*(?:pizza|takeaway|takeout|food|sushi|chinese), (?:make|brew|start|prepare) (?:me |a |some |my |the |cup of )*coffee,
   (?:\\w+ ){0,4}(?:coffee|espresso|latte|tea) (?:is |to be )?(?:ready|made|brewed|brewing|machine|maker),
@@ -81,14 +91,17 @@ export const FOREIGN_COMMAND = defineTerms(`
   put on(?! (?:my |the |our )?(?:calendar|schedule)), inform, draft, write (?:to|an? e-?mail), let (?!me)\\w+ know,
   (?:i|we) (?:want|would like) to (?:hear|listen|order), recommend, suggest, complain, ask, message, share, contact, check (?:my |for )?(?:mail|messages),
   (?:start|run|stop|activate) (?:the |my )?(?:robot|vacuum|roomba|timer|radio),
-  (?:i|we) (?:need|want|would like) (?:an? |to (?:book|get) an? )?(?:taxi|cab|uber|lyft|ride|(?:train )?ticket)`);
+  (?:i|we) (?:need|want|would like) (?:an? |to (?:book|get) an? )?(?:taxi|cab|uber|lyft|ride|train|ticket),
+  i(?: want|'?d like| would like) (?:an? |some |my )?(?:cup of )?(?:coffee|espresso|latte)(?! with), deliver,
+  (?:the )?(?:weather|forecast|temperature|traffic|news|headlines), (?:lights?|lamps?) (?:on|off|out),
+  (?:stay|be|keep) (?:quiet|silent), (?:the )?(?:current )?(?:time in|date of), (?:events|things to do) (?:in|near|around) (?!my|the cal)`);
 
 /** Subjects that other assistants handle. */
 export const FOREIGN_TOPIC = defineTerms(`
   weather, forecast, temperature, rain(?:ing|y)?, snow(?:ing)?(?! day), sunny, umbrella, sunset, sunrise, moon, news,
   headlines?, stocks?, exchange rate, prices?, traffic, directions, trains?, e-?mails?, inbox, contacts?,
   phone number, play ?lists?, songs?, music, albums?, radio, podcasts?, audio ?books?, volume, lights?,
-  thermostat, plugs?, sockets?, favou?rites, facebook, twitter, instagram, jokes?, recipes?, scores?, time ?zone, world, near (?:me|by|here),
+  lamps?, thermostat, heating, air conditioning, plugs?, sockets?, favou?rites, facebook, twitter, instagram, jokes?, recipes?, scores?, time ?zone, world, near (?:me|by|here),
   nearby, local, in (?:my |the |this )?(?:town|area|city), tv, netflix, horoscope, lottery, president, playing`);
 
 /** Shows that a question about a time concerns the outside world. */

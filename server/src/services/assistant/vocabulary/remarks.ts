@@ -4,21 +4,30 @@ import { defineTerms } from './terms';
 
 const EVALUATION = defineTerms(`
   good, better, best, bad, worse, worst, nice, great, awful, terrible, horrible, awesome, amazing, perfect, fine,
-  long, slow, fun, hot, cold, warm, freezing, busy, boring, hard, rough, tough, crazy, hectic, exhausting, beautiful,
+  long, slow, fast, short, fun, hot, cold, warm, freezing, busy, boring, hard, rough, tough, crazy, hectic, exhausting, beautiful,
   lovely, favou?rite, another, mess, nightmare, disaster`);
 
 export const OPINION = defineTerms(`
-  happy(?! hour), love[sd]?, hate[sd]?, likes, adores?, enjoy(?:s|ed)?, dread(?:s|ing)?, hope(?:fully)?, wish, feel(?:ing|s)?,
-  miss(?:es|ed|ing), sucks?, stinks?, seems?, sounds?, tired, exhausted, bored, hungry, excited, stressed, tgif, ugh, yay, wow, lol,
-  omg, haha, thank (?:god|goodness), thanks for, can'?t (?:wait|believe), looking forward, roll on, never, always, finally, already,
-  (?:is|are|be|have|been|looks?|so|too|such|what) (?:an? |the |my |so |such an? |very |really |too |pretty )*${EVALUATION},
+  happy(?! hour), lov(?:e[sd]?|ing), hat(?:e[sd]?|ing), likes, adores?, enjoy(?:s|ed|ing)?, dread(?:s|ing)?, hope(?:fully)?, wish, feel(?:ing|s)?,
+  missed, sucks?, stinks?, seems?, sounds?, tired, exhausted, bored, hungry, excited, stressed, tgif, ugh, yay, wow, lol,
+  omg, haha, (?:good)?bye, sorry, thank (?:god|goodness), thanks for, can'?t (?:wait|believe), looking forward, roll on, never, always, finally, already,
+  (?:is|it'?s|that'?s|are|be|have|been|looks?|so|too|such|what) (?:an? |the |my |so |such an? |very |really |too |pretty )*${EVALUATION},
   ^\\s*(?:good(?! friday)|nice|great|best|worst|lovely|beautiful|crazy|busy|rough)`);
 
 export const PAST_TENSE = defineTerms(`
-  was(?:n'?t)?, were(?:n'?t)?, had, went, did(?:n'?t)?, saw, ate, slept, lost, won(?!'), said, told, forgot, came, broke, flew by`);
+  was(?:n'?t)?, were(?:n'?t)?, had, went, did(?:n'?t)?, saw, ate, slept, lost(?! and), won(?!'), woke, fell, said, told, forgot, came, broke, flew by`);
 
-export const PERSONAL_PRONOUN = defineTerms(`
-  you, your, ^\\s*(?:i|it|its|that|this|he|she|they|everyone|everybody|nobody|people)`);
+export const SECOND_PERSON = defineTerms('(?<!thank )you, your');
 
 export const AUXILIARY_VERB = defineTerms(`
   is(?:n'?t)?, are(?:n'?t)?, will be, won'?t, can'?t, cannot, does(?:n'?t)?, don'?t, should, would, could, might, must`);
+
+export const NEGATION = defineTerms(`
+  nothing, not (?:going|coming|attending|sure), (?:won'?t|can'?t|cannot) (?:be|go|come|make|attend)`);
+
+/** Adverbs, pronouns and finite verbs, which a noun phrase does not contain. */
+export const CLAUSE_WORD = defineTerms(`
+  too, very, really, almost, nearly, only, until, till, since, enough, still, even, ever, usually, often, sometimes, soon,
+  probably, not, because, if, but, than, me, us, it, we, i, he, she, they, everyone, nobody, people,
+  ^works, gets, goes, go, comes, takes, makes, means, hurts, closes, opens,
+  sets, rises, lasts, drags, flies, fly by, wants, thinks, says, knows, keeps, looks, suits, fine, okay, ok, sure, yes`);

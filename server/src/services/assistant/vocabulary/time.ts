@@ -67,4 +67,4 @@ export const DAYTIME_ACTIVITY = defineTerms(`
 export const EVENING_ACTIVITY = defineTerms(`
   dinner, supper, night, evening, drinks, movies?, cinema, concert, bed, bedtime, sleepover, pub, bar,
   book club, fireworks, theat(?:er|re), poker, karaoke, trivia, babysitter, sitter, reservation, party,
-  show, gala, prom, opera, table for`);
+  show, gala, prom, opera, table for, date with`);

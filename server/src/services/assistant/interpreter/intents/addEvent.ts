@@ -1,57 +1,69 @@
 import { addDays } from '@alcove/shared/calendar/dates';
+import type { SentenceContext } from '../../context';
 import { ADD_VERB, PLAN_STATEMENT, REMIND_PHRASE, SCHEDULE_VERB } from '../../vocabulary/phrases';
 import { compilePattern } from '../../vocabulary/terms';
+import { WEEKDAY } from '../../vocabulary/time';
 import { parseEventDetails } from '../eventDetails';
 import { mentionsCalendar, mentionsEvent } from '../eventSearch';
-import { isDescription, isForeignRequest, isRemark } from '../remarks';
+import { startsWithTask } from '../items';
+import { isForeignRequest, isNounPhrase, isRemark } from '../remarks';
 import type { IntentParser, Sentence } from '../sentence';
 import { hasUnsupportedRepeat } from '../time/repeats';
 
 const REMINDER = compilePattern`^${REMIND_PHRASE}\b|\bremind (?:me|us)\b|^wake (?:me|us)\b|^schedule\b|^(?:mark|save) (?:this|that|the) (?:date|day)`;
 const LEADING_REMINDER =
   /^\s*(?:remind (?:me|us)|(?:(?:set|add|create|make|put|give)(?: me| up| in)?(?: an?)? )?reminder)\b/i;
-const COMMAND = compilePattern`^\s*(?:${ADD_VERB}|${SCHEDULE_VERB}|new|calendar)\b`;
+const COMMAND = compilePattern`^\s*(?:${ADD_VERB}|${SCHEDULE_VERB}|new|calendar)\b|\b(?:${ADD_VERB}|set|mark) (?:it|that)\b`;
 const PLAN = compilePattern`^[\s,]*${PLAN_STATEMENT}\b`;
+const RELATIVE_DATE = compilePattern`\b(?:${WEEKDAY}|week(?:end)?|month|tomorrow)\b`;
+const OBLIGATION = /\b(?:(?:needs?|ha(?:ve|s)|got) to|gotta|must|should)\b/i;
 
-/** A sentence that names a day without a command is an event only if the rest reads as one. */
-function describesEvent({ text, remainder, schedule }: Sentence, today: string): boolean {
-  const { date, endDate, startTime, isWeekdayOnly } = schedule;
-  if (date !== undefined && (endDate ?? date) < today) return false;
-  if (isRemark(remainder)) return mentionsEvent(text) && startTime !== undefined;
-  const isCalendarDate =
-    date !== undefined && date > addDays(today, 1) && !isWeekdayOnly && !endDate;
-  return (
-    !isDescription(remainder) || mentionsEvent(text) || isCalendarDate || startTime !== undefined
-  );
+/** "Music class" and "Christmas lights Friday at 6" are events. */
+function outweighsForeignTopic({ text, schedule }: Sentence): boolean {
+  return mentionsEvent(text) || Boolean(schedule.date && schedule.startTime);
 }
 
-/** Decides whether a sentence asks for an event. A date alone is not enough. */
-function isEventRequest(sentence: Sentence, today: string): boolean {
-  const { text, remainder, schedule, isDated, hasForeignTopic } = sentence;
+/** Whether a sentence names a time and has no sign of being small talk or about something else. */
+export function mayDescribeEvent(sentence: Sentence, { today }: SentenceContext): boolean {
+  const { remainder, schedule, isDated, isQuestion, hasForeignTopic } = sentence;
+  const isPast = (schedule.endDate ?? schedule.date ?? today) < today;
+  const isForeign =
+    isForeignRequest(remainder) || (hasForeignTopic && !outweighsForeignTopic(sentence));
+  return isDated && !isPast && !isQuestion && !isForeign && !isRemark(remainder.replace(PLAN, ''));
+}
+
+/** People name days in all kinds of sentences, so one without a command needs a sign of an event. */
+function hasEventEvidence(
+  { text, remainder, schedule }: Sentence,
+  context: SentenceContext,
+): boolean {
+  if (mentionsEvent(text) || OBLIGATION.test(text)) return true;
+  const { date, endDate, startTime, repeat } = schedule;
+  if (date === context.today && !startTime && !endDate && !repeat) return false;
+  const isCalendarDate =
+    date !== undefined && date > addDays(context.today, 1) && !RELATIVE_DATE.test(text);
+  if (isCalendarDate || (startTime && (date ?? repeat))) return true;
+  const { title } = parseEventDetails(remainder, context);
+  if (!title) return PLAN.test(remainder) || startTime !== undefined;
+  return startsWithTask(title) || isNounPhrase(title);
+}
+
+function isEventRequest(sentence: Sentence, context: SentenceContext): boolean {
+  const { text, remainder, isDated, hasForeignTopic } = sentence;
   if (REMINDER.test(text)) return isDated || !/^remember (?:that|i)\b/i.test(text);
-  if (isForeignRequest(remainder.trim()) || isForeignRequest(text)) return false;
-  const isStated = COMMAND.test(remainder) || PLAN.test(remainder);
+  if (isForeignRequest(remainder)) return false;
+  const isCommand = COMMAND.test(remainder);
+  const isStated = isCommand || PLAN.test(remainder);
   if (mentionsCalendar(text)) return isStated || (isDated && !hasForeignTopic);
   if (!isDated)
     return isStated && mentionsEvent(text) && !hasForeignTopic && !/\bplay\b/i.test(text);
-  if (hasForeignTopic && !mentionsEvent(text) && !(schedule.date && schedule.startTime))
-    return false;
-  // People say "today" in all kinds of remarks, so it needs a second sign of an event.
-  const isMerelyToday =
-    schedule.date === today && !schedule.startTime && !schedule.endDate && !schedule.repeat;
-  if (
-    isMerelyToday &&
-    !COMMAND.test(remainder) &&
-    !mentionsEvent(text) &&
-    !/\b(?:need|have) to\b/i.test(text)
-  )
-    return false;
-  return isStated || describesEvent(sentence, today);
+  if (isCommand) return !hasForeignTopic || outweighsForeignTopic(sentence);
+  return mayDescribeEvent(sentence, context) && hasEventEvidence(sentence, context);
 }
 
 export const parseAddEvent: IntentParser = (sentence, context) => {
   const { text, schedule, remainder } = sentence;
-  if (!isEventRequest(sentence, context.today)) return undefined;
+  if (!isEventRequest(sentence, context)) return undefined;
   if (hasUnsupportedRepeat(text)) return { intent: 'note', name: 'unsupportedRepeat' };
   return { intent: 'addEvent', schedule, ...parseEventDetails(remainder, context) };
 };

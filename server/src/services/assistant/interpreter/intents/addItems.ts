@@ -13,8 +13,8 @@ import { BUY_VERB } from '../../vocabulary/tasks';
 import { compilePattern } from '../../vocabulary/terms';
 import { mentionsCalendar, mentionsEvent } from '../eventSearch';
 import { isProductName, mentionsProduct, splitItems, startsWithTask } from '../items';
-import { extractList, findListOfKind, findListOfVerb } from '../mentions';
-import { isDescription, isForeignRequest, isRemark } from '../remarks';
+import { extractList, findListOfKind, findListOfVerb, type ListMention } from '../mentions';
+import { isDescription, isRemark } from '../remarks';
 import type { IntentParser } from '../sentence';
 import { GAP, stripRepeatedly } from '../text';
 
@@ -24,7 +24,7 @@ const TRAILING_COMMAND = compilePattern`(?:,|\b${PHRASE_AFTER_ITEMS})$`;
 const PURPOSE = /^(?:for|so|because|since|today|tomorrow|tonight|this|next|before|when|we|i)\b/i;
 
 const ADDITION = compilePattern`^${ADD_VERB}\b`;
-const EXPLICIT_ADDITION = compilePattern`\b${ADD_VERB}\b|:`;
+const EXPLICIT_ADDITION = compilePattern`\b${ADD_VERB}\b|^(?:update|edit) |:`;
 const UNKNOWN_DESTINATION = / (?:to|on) (?:my |the |our )?\S+$/i;
 const FETCHING = compilePattern`^${BUY_VERB} `;
 const BUYING = /^(?:buy|purchase|restock) /i;
@@ -116,6 +116,13 @@ const parseBareProducts: IntentParser = ({ text, hasForeignTopic }, context) => 
   return areProducts && !hasForeignTopic ? command : undefined;
 };
 
+/** "Milk on the shopping list" adds to it. "Print the shopping list" only names it. */
+function impliesAddition(itemsText: string, { role, list }: ListMention): boolean {
+  if (isRemark(itemsText) || isDescription(itemsText)) return false;
+  if (role !== 'destination') return itemsText === '' || isProductName(itemsText);
+  return list?.kind === 'todo' || !startsWithTask(itemsText) || FETCHING.test(itemsText);
+}
+
 export const parseAddItems: IntentParser = (sentence, context) => {
   const { value: mention, remainder } = extractList(sentence.text, context);
   if (sentence.isDated && (!mention || mention.isWeak)) return parseNeed(sentence, context);
@@ -128,10 +135,8 @@ export const parseAddItems: IntentParser = (sentence, context) => {
     );
   if (sentence.isLookup && !mention.list) return undefined;
   const itemsText = removeCommand(remainder);
-  // "The shopping list is too long" and "email my shopping list" name a list without adding to it.
-  const isOtherStatement =
-    isRemark(itemsText) || isDescription(itemsText) || isForeignRequest(sentence.text);
-  if (isOtherStatement && !EXPLICIT_ADDITION.test(sentence.text)) return undefined;
+  if (!EXPLICIT_ADDITION.test(sentence.text) && !impliesAddition(itemsText, mention))
+    return undefined;
   const list = mention.hasUnknownName ? undefined : (mention.list ?? inferList(itemsText, context));
   return createCommand(itemsText, list);
 };

@@ -25,7 +25,7 @@ const GENERIC_QUERY = /^(?:meetings?|appointments?)?$/;
 
 const CLOCK_QUESTION =
   /\b(?:time|day|date|month|year) (?:is it|it is)\b|\bday of the week\b|^what (?:(?:day|date) is|is\s+(?:the )?(?:current )?(?:date|time|day))\s*(?:$|in\b)/i;
-const ADVICE_QUESTION = /^(?:how (?:do|to|can)|why|what (?:should|can)|who won)/i;
+const ADVICE_QUESTION = /^(?:how (?:do|to|can|long to|far)|why|what (?:should|can)|who won)/i;
 const PUBLIC_QUESTION = compilePattern`\b${PUBLIC_HAPPENING}\b`;
 
 type EventSearch = ReturnType<typeof parseEventSearch>;
@@ -40,7 +40,12 @@ function namesCalendarObject(text: string): boolean {
 
 /** "Tomorrow's appointments", "next meeting". */
 function isTopicAlone({ text, remainder }: Sentence, { query }: EventSearch): boolean {
-  return GENERIC_QUERY.test(query) && !startsWithRequest(text) && TOPIC_PHRASE.test(remainder);
+  return (
+    GENERIC_QUERY.test(query) &&
+    !startsWithRequest(text) &&
+    !/\boff\b/i.test(text) &&
+    TOPIC_PHRASE.test(remainder)
+  );
 }
 
 /** Whether the wording alone shows a question to be about the family's calendar. */
@@ -76,7 +81,7 @@ export const parseAskAgenda: IntentParser = (sentence, context) => {
   const search = parseEventSearch(remainder, context);
   const isCalendarLookup = isLookup && (namesCalendarObject(text) || (isDated && !search.query));
   const isAsking = isQuestion || isCalendarLookup || isTopicAlone(sentence, search);
-  if (!isAsking || CLOCK_QUESTION.test(remainder)) return undefined;
+  if (!isAsking || (CLOCK_QUESTION.test(remainder) && !mentionsEvent(text))) return undefined;
 
   const schedule = widenOpenHours(sentence);
   const isPersonal = search.memberId !== undefined || FIRST_PERSON.test(text);

@@ -13,7 +13,8 @@ const NEED_QUESTION =
 /** "What do we need to pack" means the list whose name begins with "pack". */
 function findImpliedList({ text, isDated }: Sentence, context: SentenceContext) {
   const match = NEED_QUESTION.exec(text);
-  if (!match) return undefined;
+  // "Will I need sunscreen" asks about the weather.
+  if (!match || /^will\b/i.test(text)) return undefined;
   const verb = match[1]?.toLowerCase();
   if (verb === 'do') return isDated ? undefined : findListOfKind('todo', context);
   if (verb && !/^(?:buy|get|pick|grab)$/.test(verb)) {

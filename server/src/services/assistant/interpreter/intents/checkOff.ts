@@ -1,4 +1,4 @@
-import { COMPLETION_VERB } from '../../vocabulary/changes';
+import { COMPLETION_VERB, REMOVAL_WISH } from '../../vocabulary/changes';
 import { CHECK_VERB, DELETE_VERB } from '../../vocabulary/phrases';
 import { compileGlobalPattern, compilePattern } from '../../vocabulary/terms';
 import { mentionsCalendar, mentionsEvent } from '../eventSearch';
@@ -9,9 +9,10 @@ import type { IntentParser } from '../sentence';
 const DONE = '(?:done|completed?|finished|bought|packed|purchased)';
 const REQUEST = compilePattern`^(?:tick\b|complete\b|done with\b|${CHECK_VERB}\b(?=.*\b(?:off|${DONE})\b)|(?:cross|scratch) out)`;
 const REMOVAL = compilePattern`^(?:${DELETE_VERB}|take(?=.* (?:off|from)\b)|drop(?! off))\b`;
+const PASSIVE_REMOVAL = compilePattern`\b${REMOVAL_WISH}`;
 const REPORT = compilePattern`^(?:(?:i|we|\s*\n)(?:'ve| have| has| is| am|'m)?(?: just| already)? ${COMPLETION_VERB}|got|bought|finished)(?: up| with)?\b`;
 const STATE = compilePattern`\b(?:is|are) (?:all )?${DONE}\s*$|\bdone\s*$`;
-const STATE_WORDS = compileGlobalPattern`\b(?:off|(?:as |is |are )?${DONE}|chores?)\b`;
+const STATE_WORDS = compileGlobalPattern`\b(?:${REMOVAL_WISH}|off|(?:as |is |are )?${DONE}|chores?)\b`;
 
 /** "Tick off milk", "take eggs off the list", "Sam did the dishes". */
 export const parseCheckOff: IntentParser = ({ text, remainder, schedule, isDated }, context) => {
@@ -20,7 +21,9 @@ export const parseCheckOff: IntentParser = ({ text, remainder, schedule, isDated
   const list = extractList(remainder, context);
   const isProductRemoval = mentionsProduct(text) && !isDated && !mentionsEvent(text);
   const isRequest =
-    REQUEST.test(text) || (REMOVAL.test(text) && (list.value !== undefined || isProductRemoval));
+    REQUEST.test(text) ||
+    ((REMOVAL.test(text) || PASSIVE_REMOVAL.test(text)) &&
+      (list.value !== undefined || isProductRemoval));
   const members = extractMembers(list.remainder, context);
   const isReport =
     !isFuture &&

@@ -1,4 +1,5 @@
 import { CANCELLATION } from '../../vocabulary/changes';
+import { CALENDAR_NOUN } from '../../vocabulary/events';
 import { DELETE_VERB } from '../../vocabulary/phrases';
 import { compilePattern } from '../../vocabulary/terms';
 import { parseEventDetails } from '../eventDetails';
@@ -7,7 +8,7 @@ import type { IntentParser } from '../sentence';
 import { extractSeriesScope } from '../seriesScope';
 import { extractMatch } from '../text';
 
-const DELETION = compilePattern`^(?:${DELETE_VERB}(?! out)|(?:skip|stop)(?= )|take(?=[^]* off (?:of )?(?:my|the|our) calendar))\b|\b${CANCELLATION}\b`;
+const DELETION = compilePattern`^(?:${DELETE_VERB}(?! out)|(?:skip|stop)(?= )|(?:take|get)(?=[^]* (?:off|out|from) (?:of )?(?:my|the|our) ${CALENDAR_NOUN}))\b|\b${CANCELLATION}\b`;
 const ABSENCE = /^\s*(?:there(?:'?s| is) )?no (?!more)|\b(?:is|are) off\b/i;
 
 export const parseDeleteEvent: IntentParser = ({ text, remainder, schedule }, context) => {

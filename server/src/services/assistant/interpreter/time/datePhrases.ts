@@ -70,7 +70,7 @@ export const DATE_PHRASES: DatePhrase[] = [
     resolve: resolveDayOfMonth,
   },
   {
-    pattern: compilePattern`\b(?:the |(?=\d))${DAY_OF_MONTH}(?= ?(?:$|[\n,-])| (?:at|is|in|for|with|${RANGE_WORD})\b)`,
+    pattern: compilePattern`\b(?:the |(?=\d))${DAY_OF_MONTH}(?= ?(?:$|[\n,-])| (?:at|as|is|in|for|with|${RANGE_WORD})\b)`,
     resolve: resolveDayOfMonth,
   },
   {

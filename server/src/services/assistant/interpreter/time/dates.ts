@@ -12,7 +12,7 @@ import type { SentenceContext } from '../../context';
 import { getLocaleConventions } from '../../locales';
 import { compilePattern } from '../../vocabulary/terms';
 import { DAY_NAME, MONTH, WEEKDAY, WEEKDAY_NAMED_EVENT } from '../../vocabulary/time';
-import { extractMatch, removeSpan, type Extraction } from '../text';
+import { extractMatch, MAX_CLAUSE_LENGTH, removeSpan, type Extraction } from '../text';
 import { DATE_PHRASES, type DatePhrase } from './datePhrases';
 
 const PHRASE_TAG = 'alcove/phrase';
@@ -116,7 +116,7 @@ export function extractDates(
 ): Extraction<Schedule> {
   const chrono = getLocaleConventions({ locale }).isDayFirst ? dayFirstChrono : monthFirstChrono;
   const [best] = chrono
-    .parse(text, new Date(`${today}T11:00`), { forwardDate: true })
+    .parse(text.slice(0, MAX_CLAUSE_LENGTH), new Date(`${today}T11:00`), { forwardDate: true })
     // "Two days before the party" counts from an event, not from today.
     .filter((result) => !/\b(?:before|after)$/i.test(result.text))
     .sort((first, second) => scoreResult(text, second) - scoreResult(text, first));

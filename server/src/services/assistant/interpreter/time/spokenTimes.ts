@@ -35,6 +35,10 @@ const REWRITE_RULES: RewriteRule[] = [
     compileGlobalPattern`\b(?:two thousand(?: and)?|twenty(?= (?:twenty|thirty))) (${CARDINAL_WORD})\b`,
     (_, year) => String(2000 + parseNumber(year)),
   ],
+  [
+    compileGlobalPattern`(?<!\bat )\b(${ORDINAL}|${CARDINAL_WORD}) (?:of )?(${MONTH}) (?=${HOUR_WORD} ${MINUTES}\b)`,
+    '$1 $2 at ',
+  ],
   [compileGlobalPattern`\b(${MONTH}) the (?=${ORDINAL})`, '$1 '],
   [
     compileGlobalPattern`\b(${MONTH}) (${ORDINAL}|${CARDINAL_WORD})\b(?! ?[ap]m\b)`,
