@@ -41,6 +41,21 @@ test('an item of the open card can be substituted', async () => {
   assert.deepEqual(items, ['Plums', 'Pears']);
 });
 
+test('"and napkins" continues a confirmed list card', async () => {
+  const { getSummary } = await createHouseholdWith('add socks to packing');
+  assert.deepEqual(await getSummary('and napkins'), {
+    kind: 'listItems',
+    list: 'Packing 🧳',
+    items: ['Napkins'],
+  });
+});
+
+test('a day offered for a period answers the question', async () => {
+  const { getReply, getSummary } = await createHouseholdWith();
+  const { choices } = await getReply('add vet next week');
+  assert.equal((await getSummary(choices.at(-1))).start, '2029-11-04');
+});
+
 test('"it" means the event of the last answer', async () => {
   const { getSummary } = await createHouseholdWith('haircut Friday at 11', 'vet tomorrow at 9');
   const { title, start } = await getSummary('when is the haircut', 'move it to 2');

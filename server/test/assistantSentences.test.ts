@@ -189,6 +189,13 @@ test('a message of 1,000 repetitive characters gets a reply', async () => {
   }
 });
 
+test('a pasted notice gives the event without its other sentences', async () => {
+  const { title } = await getSummary(
+    'Dear parents! Picture day is November 8. Please send a comb.',
+  );
+  assert.equal(title, 'Picture day');
+});
+
 test('a numeric date follows the locale', async () => {
   const british = await createAssistantHousehold(server, 'en-GB');
   assert.equal((await british.getSummary('recital 11/12')).start, '2029-12-11');

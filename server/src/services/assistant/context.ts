@@ -13,6 +13,8 @@ export interface SentenceContext {
   timeZone: string;
   nowMs: number;
   today: LocalDate;
+  /** The list that the previous message was about. */
+  currentListId?: string;
 }
 
 export interface ReplyContext extends SentenceContext, DateFormatter {

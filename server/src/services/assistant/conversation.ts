@@ -37,12 +37,14 @@ interface ConversationRow {
   statuses: Record<string, Proposal['status']> | null;
 }
 
-/** Once its card is confirmed, "make it 4pm" moves the event. Other closed cards end their topic. */
+/** After Confirm, "make it 4pm" moves the event and "and eggs" adds to the same list. */
 function updateTopic(topic: Topic, statuses: ConversationRow['statuses']): Topic[] {
-  const { proposalId, referent } = topic;
+  const { command, proposalId, referent } = topic;
   const status = proposalId ? statuses?.[proposalId] : 'open';
   if (status === 'open') return [topic];
-  if (status !== 'confirmed' || !referent) return [];
+  if (status !== 'confirmed') return [];
+  if (command.intent === 'addItems') return [{ command: { ...command, items: [] } }];
+  if (!referent) return [];
   return [{ command: { intent: 'moveEvent', ...referent, newSchedule: {} }, referent }];
 }
 

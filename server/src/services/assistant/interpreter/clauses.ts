@@ -5,7 +5,7 @@ import { WEEKDAY } from '../vocabulary/time';
 import { extractList } from './mentions';
 import { normalizeSentence } from './normalizeSentence';
 import { parseSentence } from './parseSentence';
-import { startsWithRequest } from './sentence';
+import { analyzeSentence, startsWithRequest } from './sentence';
 import { MAX_CLAUSE_LENGTH } from './text';
 
 /** Bounds the work for one message, since each boundary is tried by parsing both of its sides. */
@@ -13,6 +13,7 @@ const MAX_BOUNDARY_COUNT = 12;
 const BOUNDARY =
   /(?:(?<!\b(?:dr|mr|mrs|ms|st))[,;.?!](?: and)?| and| also| then| plus)(?: also| then)? /gi;
 
+const SENTENCE_END = /(?<!\b(?:Dr|Mr|Mrs|Ms|St))[.!] (?!(?:At|In|With|For) )(?=\p{Lu})/u;
 const ENDS_WITH_WEEKDAY = compilePattern`\b${WEEKDAY}s?$`;
 const STARTS_WITH_WEEKDAY = compilePattern`^${WEEKDAY}s?\b`;
 
@@ -69,6 +70,17 @@ function mergeItemCommands(commands: Command[]): Command[] {
   });
 }
 
+/** A pasted notice has greetings and instructions around the one sentence that states the event. */
+function selectRequest(text: string, context: SentenceContext): string {
+  const sentences = text.split(SENTENCE_END);
+  if (sentences.length === 1 || sentences.length > MAX_BOUNDARY_COUNT) return text;
+  const [first, second] = sentences
+    .map(normalizeSentence)
+    .filter((sentence) => analyzeSentence(sentence, context).isDated);
+  const clause = first && !second ? parseCompleteClause(first, context) : undefined;
+  return clause?.commands[0]?.intent === 'addEvent' ? clause.text : text;
+}
+
 /** Parses a message that may hold several requests: "add milk and book the dentist Tuesday at 3". */
 export function parseClauses(text: string, context: SentenceContext): Command[] {
   const commands: Command[] = [];
@@ -88,6 +100,6 @@ export function parseClauses(text: string, context: SentenceContext): Command[] 
   }
   return mergeItemCommands([
     ...commands,
-    ...parseSentence(normalizeSentence(text.slice(startIndex)), context),
+    ...parseSentence(normalizeSentence(selectRequest(text.slice(startIndex), context)), context),
   ]);
 }

@@ -19,11 +19,11 @@ const LEADING_COMMAND = compilePattern`^(?:[,:.-]|(?:${COMMAND_VERB}(?: me| us)?
 const TRAILING_COMMAND = compilePattern`(?:\b(?:and |so |can you ){0,3}(?:(?:${COMMAND_VERB}|mark|make|repeat) (?:it|this|that|(?:${DETERMINER} )?${ENTRY})(?: (?:down|up|in|for (?:it|that|this)))?|remind (?:me|us)(?: (?:of|about) (?:it|that|this))?|and repeat|as an? ${ENTRY}|reminder)|(?<=\n )${COMMAND_VERB})$`;
 /** Whatever few words lead up to "remind me to" or "a reminder for". */
 const REMINDER_PREAMBLE =
-  /^(?:\S+ ){1,3}?(?=(?:remind (?:me|us)|an? reminder)\s+(?:to|about|of|for|that) (?!it|this|that)\w)/i;
+  /^(?:\S+ ){1,4}?(?=(?:remind (?:me|us)|an? reminder|remember(?= to))\s+(?:to|about|of|for|that) (?!it|this|that)\w)/i;
 const INVITATION =
   /^send (?:out )?an? (?:calendar |meeting )?(?:invite|invitation|request)(?: out)? to ([^\n]+?)(?: for (\w[^\n]*?))?(?=(?: for)? ?\n|$)/i;
 const DANGLING_WORD =
-  /(?:[,:;.(-]|(?:^| )(?:is|are|will be|(?:that|which|it) is|starts?|begins?|happening|scheduled|for|at|the|an?|and|of|my|from|to))$|^[,:;.)-]/i;
+  /(?:[,:;.(-]|(?:^| )(?:is|are|will be|(?:that|which|it) is|starts?|begins?|happening|scheduled|confirmed|for|at|the|an?|and|of|my|from|to))$|^[,:;.)-]/i;
 const LOCATION =
   /(?<!\b(?:[Ll]ook|[Ll]ooking|good) )\b(?:[Aa]t|(?<!(?:[Cc]heck|[Tt]urn|[Hh]and) )in(?= (?:the |room |conference |\p{Lu}))|on(?= [Zz]oom)) (?!\d+$)(?<place>[^\n,]+?)(?= (?:with|for|to|about|and then)\b| ?[\n,]|$)/u;
 const NEEDS_PLACE = compilePattern`^(?:${EVENT_KIND}|be|meet|stop|arrive|)$`;

@@ -64,7 +64,9 @@ function amendCommand(
 function analyzeFollowUp(message: string, isRequest: boolean, context: SentenceContext): FollowUp {
   const normalized = normalizeSentence(message);
   const correction = OPENER.exec(normalized)?.[0] ?? '';
-  const text = normalized.slice(correction.length).replace(/ instead$/i, '');
+  const text = normalized
+    .slice(correction.length)
+    .replace(/ instead$|^same time | same time$/i, '');
   return {
     ...analyzeSentence(text.replace(SELECTION, '$1$2$3'), context),
     opener: correction || (/^(?:and|also)\b/i.exec(message)?.[0] ?? ''),
@@ -74,9 +76,10 @@ function analyzeFollowUp(message: string, isRequest: boolean, context: SentenceC
   };
 }
 
-/** "Remove the milk" and "move the dentist to 4" may speak of what an open card proposes. */
-function isNewRequest({ text }: FollowUp, { proposalId }: Topic): boolean {
-  return startsWithRequest(text) && !(proposalId && /^(?:re)?move\b/i.test(text));
+/** "Remove the milk", "move the dentist to 4" and "add Leo" may speak of an open card. */
+function isNewRequest({ text, isDated }: FollowUp, { command, proposalId }: Topic): boolean {
+  const mayAddMember = command.intent === 'addEvent' && /^add /i.test(text) && !isDated;
+  return startsWithRequest(text) && !(proposalId && (mayAddMember || /^(?:re)?move\b/i.test(text)));
 }
 
 /** After an event's card, "and Sunday" asks for a second event. */

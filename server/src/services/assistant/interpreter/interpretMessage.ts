@@ -23,7 +23,10 @@ export function interpretMessage(
 ): Interpretation {
   const reference = parseReference(message, topics, context);
   if (reference) return { commands: [reference] };
-  const commands = parseClauses(message, context);
+  const previousCommand = topics.at(-1)?.command;
+  const currentListId =
+    previousCommand && 'listId' in previousCommand ? previousCommand.listId : undefined;
+  const commands = parseClauses(message, { ...context, currentListId });
   if (commands[0]?.intent === 'note') return { commands };
   const followUp = parseFollowUp(message, topics, commands, context);
   return followUp ? { commands: [followUp.command], continuedTopic: followUp.topic } : { commands };

@@ -43,6 +43,10 @@ const TRAILING_FILLER = compilePattern`(?:[,.!?;]|(?<!\bno) ${CLOSER}|(?<!\b(?:w
 const PARAPHRASE_RULES: RewriteRule[] = [
   [/\b(what|when|where|who|how)'?s\b/gi, '$1 is'],
   [
+    /^(?:(?:can|could) (.+?)|(?!wh|do|is )(.+?) (?:needs? to|ha(?:s|ve) to|should|must)) be (?:added|scheduled)\b/i,
+    'add $1$2',
+  ],
+  [
     /^(?!wh|it |that )(.{1,60}?) (?:is|are) (?:at|on) (.+?)(?: now|( from now on))$/i,
     'move $1 to $2$3',
   ],

@@ -1,5 +1,5 @@
 import { createEventAction } from '@alcove/shared/assistant/actions';
-import { addDays, MINUTES_PER_DAY } from '@alcove/shared/calendar/dates';
+import { addDays, DAYS_PER_WEEK, MINUTES_PER_DAY } from '@alcove/shared/calendar/dates';
 import { getCoveredDates } from '@alcove/shared/calendar/eventTimes';
 import {
   eventDetailsSchema,
@@ -16,6 +16,13 @@ import { askForPart, proposeAction, type Outcome } from './outcome';
 import { describeStart, joinTexts } from './wording';
 
 const MAX_CLASH_COUNT = 3;
+
+function suggestDates({ date, endDate }: Schedule, { formatDate }: ReplyContext): string[] {
+  if (!date) return ['Today', 'Tomorrow'];
+  return Array.from({ length: DAYS_PER_WEEK }, (_, offset) => addDays(date, offset))
+    .filter((choice) => choice <= (endDate ?? date))
+    .map((choice) => formatDate(choice, 'short'));
+}
 
 /** Asks for the day or the time if `schedule` does not settle it. */
 export function askForSchedule(
@@ -37,11 +44,13 @@ export function askForSchedule(
     ? repeat.frequency === 'daily' || repeat.weekdays.length > 0
     : startTime !== undefined;
   if (schedule.isPeriod || (!date && !impliesDate) || (endDate && startTime && !endTime)) {
-    const choices = date
-      ? [date, addDays(date, 1)].map((choice) => context.formatDate(choice, 'long'))
-      : ['Today', 'Tomorrow'];
     const question = date || startTime ? 'Which day' : 'When';
-    return askForPart(command, 'date', `${question} is “${title}”?`, choices);
+    return askForPart(
+      command,
+      'date',
+      `${question} is “${title}”?`,
+      suggestDates(schedule, context),
+    );
   }
   if (startTime || schedule.isAllDay || !(dayPart ?? endTime ?? durationMinutes < MINUTES_PER_DAY))
     return undefined;

@@ -55,4 +55,4 @@ export const AGENDA_WORD = defineTerms(`
   ${CALENDAR_NOUN}, ${ENTRY_NOUN}, scheduled, planned, plans?, booked, set, going, happening, coming, upcoming,
   pending, important, special, exactly, rundown, overview, summary, location, lined, doing, look, looks, looking, like, time, date, day, week, month, long, many, much, start, starts,
   begin, begins, end, ends, finish, list, know, see, seeing, let, need, needs,
-  remind, reminded, details?, information, info, known, supposed, until, left, first, last, anywhere, go, right`);
+  remind, reminded, details?, information, info, known, supposed, until, left, first, last, anywhere, go, right, earlier`);

@@ -61,7 +61,7 @@ export const DETERMINER = defineTerms(
 /** Begins a question whatever follows. */
 export const QUESTION_OPENER = defineTerms(`
   (?:(?:at|on|for) )?what, when, where, who, whose, which, why, anyone, how, is, are, am, was, were, does, did, has, any, anything,
-  (?:do|have|will|should|can) (?:i|we|you|they|there|the|my|our|it), tell (?:me|us)(?! to | at ), let me know(?! at | to ),
+  (?:do|have|will|should|can) (?:i|we|you|they|there|the|my|our|it)(?! \\w+ remind me), tell (?:me|us)(?! to | at ), let me know(?! at | to ),
   (?:remind me|know|see|check|find out|i forgo?e?t|i wonder) (?:of |about )?(?:what|when(?! (?:i|we)\\b.*(?<!have|need|supposed) to )|where|who|which|how|if|whether),
   remind me (?:of|about) (?:all )?(?:my |our |the |any )?(?:\\w+ )?(?:schedule|agenda|plans|appointments|meetings|events)`);
 

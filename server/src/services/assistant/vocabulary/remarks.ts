@@ -17,7 +17,9 @@ export const OPINION = defineTerms(`
 export const PAST_TENSE = defineTerms(`
   was(?:n'?t)?, were(?:n'?t)?, had, went, did(?:n'?t)?, saw, ate, slept, lost(?! and), won(?!'), woke, fell, said, told, forgot, came, broke, flew by`);
 
-export const SECOND_PERSON = defineTerms('(?<!thank )you, your');
+export const SECOND_PERSON = defineTerms(
+  '(?<!thank )you, your(?! (?:\\S+ ){0,2}(?:appointment|reservation|booking|flight))',
+);
 
 export const AUXILIARY_VERB = defineTerms(`
   is(?:n'?t)?, are(?:n'?t)?, will be, won'?t, can'?t, cannot, does(?:n'?t)?, don'?t, should, would, could, might, must`);

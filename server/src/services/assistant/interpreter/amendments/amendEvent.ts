@@ -41,7 +41,10 @@ export function amendEvent(command: EventCommand, followUp: FollowUp, context: S
 
   const correction = removeTitleReference(command.title, followUp, context);
   const { value: schedule, remainder } = amendSchedule(command.schedule, correction, context);
-  const details = parseEventDetails(remainder, context);
+  const details = parseEventDetails(
+    command.title ? remainder.replace(/^with /i, '') : remainder,
+    context,
+  );
   const otherWords = listKeywords(
     extractMembers(details.title.replace(ATTENDANCE, ''), context).remainder,
   );

@@ -5,6 +5,7 @@ import { parseEventSearch } from '../eventSearch';
 import { analyzeSentence, type FollowUp } from '../sentence';
 import { extractSeriesScope } from '../seriesScope';
 import { listKeywords } from '../text';
+import { extractOffset } from '../time/durations';
 import { amendSchedule } from './amendSchedule';
 
 type SearchCommand = Exclude<Extract<Command, { schedule: unknown }>, { intent: 'addEvent' }>;
@@ -57,6 +58,19 @@ export function amendCheckOff(
   );
 }
 
+function amendDestination(command: CommandOf<'moveEvent'>, text: string, context: SentenceContext) {
+  const { value: newSchedule, remainder } = amendSchedule(
+    command.newSchedule,
+    analyzeSentence(text, context),
+    context,
+  );
+  if (listKeywords(remainder).length > 0) return undefined;
+  // Without a proposed time, an offset counts from the event's own time.
+  return isScheduleEmpty(newSchedule)
+    ? { ...command, offsetMinutes: extractOffset(text).value }
+    : { ...command, newSchedule };
+}
+
 /** "Make it 4", "the Tuesday one", "all of them". */
 export function amendEventChange(
   command: CommandOf<'moveEvent' | 'deleteEvent'>,
@@ -66,18 +80,12 @@ export function amendEventChange(
   const scope = extractSeriesScope(followUp.text);
   const scopedCommand = { ...command, includesFollowing: scope.value ?? command.includesFollowing };
   if (!scope.remainder) return scopedCommand;
-  if (
-    scopedCommand.intent === 'deleteEvent' ||
-    followUp.isSelection ||
-    followUp.missingPart === 'target'
-  )
+  const isMove = command.intent === 'moveEvent' || /\b(?:move|push)\b/i.test(followUp.opener);
+  if (!isMove || followUp.isSelection || followUp.missingPart === 'target')
     return redirectSearch(command, followUp, context);
-
-  const correction = analyzeSentence(scope.remainder, context);
-  const { value: newSchedule, remainder } = amendSchedule(
-    scopedCommand.newSchedule,
-    correction,
+  return amendDestination(
+    { newSchedule: {}, ...scopedCommand, intent: 'moveEvent' },
+    scope.remainder,
     context,
   );
-  return listKeywords(remainder).length > 0 ? undefined : { ...scopedCommand, newSchedule };
 }

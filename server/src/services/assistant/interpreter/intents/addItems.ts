@@ -93,12 +93,20 @@ const parseTask: IntentParser = ({ text, hasForeignTopic }, context) => {
     : undefined;
 };
 
+function preferCurrentList(
+  inferredList: RecordOf<'list'> | undefined,
+  { records, currentListId = '' }: SentenceContext,
+) {
+  const currentList = records.get('list', currentListId);
+  return inferredList && currentList?.kind === inferredList.kind ? currentList : inferredList;
+}
+
 /** "Add milk". When the list is unclear, as in "add milk to Costco", the reply asks for it. */
 const parseBareAddition: IntentParser = ({ text, hasForeignTopic }, context) => {
   const verb = ADDITION.exec(text)?.[0].toLowerCase();
   if (!verb || mentionsCalendar(text)) return undefined;
   const itemsText = removeCommand(text);
-  const list = inferList(itemsText, context);
+  const list = preferCurrentList(inferList(itemsText, context), context);
   if (list?.kind === 'shopping') {
     return createCommand(
       itemsText.replace(UNKNOWN_DESTINATION, ''),
@@ -119,7 +127,8 @@ const parseBareProducts: IntentParser = ({ text, hasForeignTopic }, context) => 
 /** "Milk on the shopping list" adds to it. "Print the shopping list" only names it. */
 function impliesAddition(itemsText: string, { role, list }: ListMention): boolean {
   if (isRemark(itemsText) || isDescription(itemsText)) return false;
-  if (role !== 'destination') return itemsText === '' || isProductName(itemsText);
+  if (role === 'source') return false;
+  if (role === 'object') return itemsText === '' || isProductName(itemsText);
   return list?.kind === 'todo' || !startsWithTask(itemsText) || FETCHING.test(itemsText);
 }
 

@@ -8,7 +8,7 @@ import { listKeywords } from '../text';
 const ITEM_QUESTION =
   /^(?:is|are|(?:do|did|have) \w+ (?:already |still )?(?:have|need|add|added|put|got)|.*\b(?:if|whether))(?: there| to (?:buy|get))? (.+)/is;
 const NEED_QUESTION =
-  /\b(?:(?:need|have|left|got|else|there)(?: left)? to|should (?:i|we)) (\w+)|\b(?:need|out of|low on)\b/i;
+  /\b(?:(?:need|have|left|got|else|there)(?: left)? to|should (?:i|we)) (\w+)|\b(?:need(?:ed)?|out of|low on)\b/i;
 
 /** "What do we need to pack" means the list whose name begins with "pack". */
 function findImpliedList({ text, isDated }: Sentence, context: SentenceContext) {

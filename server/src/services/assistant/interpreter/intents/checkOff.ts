@@ -7,7 +7,7 @@ import { extractList, extractMembers, findSpeakerId } from '../mentions';
 import type { IntentParser } from '../sentence';
 
 const DONE = '(?:done|completed?|finished|bought|packed|purchased)';
-const REQUEST = compilePattern`^(?:tick\b|complete\b|done with\b|${CHECK_VERB}\b(?=.*\b(?:off|${DONE})\b)|(?:cross|scratch) out)`;
+const REQUEST = compilePattern`^(?:tick\b|complete\b|done with\b|${CHECK_VERB}\b(?=.*\b(?:off|${DONE})\b)|(?:cross|scratch|strike)(?: out|(?=.* from .*list)))`;
 const REMOVAL = compilePattern`^(?:${DELETE_VERB}|take(?=.* (?:off|from)\b)|drop(?! off))\b`;
 const PASSIVE_REMOVAL = compilePattern`\b${REMOVAL_WISH}`;
 const REPORT = compilePattern`^(?:(?:i|we|\s*\n)(?:'ve| have| has| is| am|'m)?(?: just| already)? ${COMPLETION_VERB}|got|bought|finished)(?: up| with)?\b`;

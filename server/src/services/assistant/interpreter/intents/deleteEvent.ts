@@ -9,6 +9,8 @@ import { extractSeriesScope } from '../seriesScope';
 import { extractMatch } from '../text';
 
 const DELETION = compilePattern`^(?:${DELETE_VERB}(?! out)|(?:skip|stop)(?= )|(?:take|get)(?=[^]* (?:off|out|from) (?:of )?(?:my|the|our) ${CALENDAR_NOUN}))\b|\b${CANCELLATION}\b`;
+const TARGET_SEPARATOR = /(?<=\w) and (?=(?:the|my|our) \w)/i;
+const MAX_TARGET_COUNT = 5;
 const ABSENCE = /^\s*(?:there(?:'?s| is) )?no (?!more)|\b(?:is|are) off\b/i;
 
 export const parseDeleteEvent: IntentParser = ({ text, remainder, schedule }, context) => {
@@ -20,7 +22,13 @@ export const parseDeleteEvent: IntentParser = ({ text, remainder, schedule }, co
   if (isTentative && !search.query && !schedule.date && !schedule.startTime) return undefined;
   const namesAll = search.query !== '' && !schedule.date && /\b(?:all|every)\b/i.test(text);
   const includesFollowing = scope.value ?? (namesAll || schedule.repeat !== undefined);
-  return { intent: 'deleteEvent', schedule, isTentative, includesFollowing, ...search };
+  return scope.remainder.split(TARGET_SEPARATOR, MAX_TARGET_COUNT).map((target) => ({
+    intent: 'deleteEvent',
+    schedule,
+    isTentative,
+    includesFollowing,
+    ...parseEventSearch(target, context),
+  }));
 };
 
 /** "No soccer tomorrow" deletes that event, or goes on the calendar if there is no such event. */

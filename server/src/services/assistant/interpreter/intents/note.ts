@@ -15,7 +15,7 @@ const NOTE_PATTERNS: [NoteName, RegExp][] = [
   ['undo', /^undo\b/i],
   [
     'dismiss',
-    /^(?:(?:no|actually|wait),? )*(?:(?:(?:i|we) )?(?:don'?t|do not|no longer)(?! (?:let \w+ )?forget| have (?:any|enough))|never ?mind|no need|(?:delete|remove|scrap) (?:it|that)$)\b/i,
+    /^(?:(?:no|actually|wait|just),? )*(?:(?:(?:i|we) )?(?:don'?t|do not|no longer)(?! (?:let \w+ )?forget| have (?:any|enough))|never ?mind|no need|(?:cancel|delete|remove|scrap) (?:it|that)$)\b/i,
   ],
   [
     'manageLists',

@@ -77,7 +77,10 @@ const readDayPart: Stage = (text) => {
   const dayPart = groups.part.toLowerCase().replace('night', 'evening') as Schedule['dayPart'];
   // The date or repeat that the phrase implies is left for the later stages.
   const implication =
-    (groups.today && 'today') || (groups.daily && 'daily') || (groups.plural && 'weekly') || GAP;
+    (groups.today && 'today') ||
+    (groups.daily && 'daily') ||
+    (groups.plural && !/weekly/i.test(text) && 'weekly') ||
+    GAP;
   return { value: { dayPart }, remainder: text.replace(DAY_PART, implication) };
 };
 
