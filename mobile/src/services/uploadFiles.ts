@@ -1,6 +1,6 @@
 import type { VideoThumbnail } from 'expo-video';
 
-export interface PartRequest {
+interface PartRequest {
   url: string;
   headers: Record<string, string>;
   offset: number;

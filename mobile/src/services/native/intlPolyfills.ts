@@ -1,6 +1,7 @@
 // Hermes lacks Intl.PluralRules, and on iOS rejects valid time zones such as Asia/Kolkata.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
-import '@formatjs/intl-locale/polyfill.js';
+// Forcing each polyfill gives both platforms, and the tests, the same implementation.
+import '@formatjs/intl-getcanonicallocales/polyfill-force.js';
+import '@formatjs/intl-locale/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-numberformat/polyfill-force.js';
