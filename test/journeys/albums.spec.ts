@@ -146,6 +146,17 @@ test.describe('on the phone', () => {
     await expectNoSeriousViolations(phone);
   });
 
+  test('deleting an album cancels its failed upload', async ({ owner, openPhone }) => {
+    const { albumId } = await createAlbum(owner, frameId, []);
+    const phone = await openAlbum(await openPhone(owner.session));
+    await addPhotos(phone, { 'notes.jpg': Buffer.from('Milk') });
+    await expect(phone.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+    await owner.submitChanges([{ resource: 'album', id: albumId, action: 'delete' }]);
+
+    await expect(phone.getByText('1 upload was cancelled')).toBeVisible();
+  });
+
   test('a caption that is edited offline survives a restart', async ({ owner, openPhone }) => {
     const { albumId } = await createAlbum(owner, frameId, ['']);
     const phone = await openAlbum(await openPhone(owner.session));

@@ -114,8 +114,13 @@ test('signing out warns of unsent uploads', async ({ server, owner, openPhone })
   expect(warning.message()).toContain('1 photo or video hasn’t been uploaded');
 });
 
-test('signing out revokes the session', async ({ owner, phone }) => {
+test('signing out offline revokes the session on reconnecting', async ({ owner, phone }) => {
+  await phone.context().setOffline(true);
   await pressButton(phone, /^Sign out/);
+  await expect(phone.getByRole('button', { name: 'Sign in' })).toBeVisible();
+
+  await phone.context().setOffline(false);
+
   await expect
     .poll(() => owner.api.call(getSessionEndpoint).catch(({ status }) => status))
     .toBe(401);
