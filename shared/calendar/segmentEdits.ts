@@ -18,6 +18,7 @@ import {
 } from './schedules';
 import { findSegment, type Segment, type Series } from './series';
 import { buildEventDeletion, buildSkipDeletion } from './seriesRepairs';
+import { buildWeekdaySwap } from './weekdaySwaps';
 
 /** An edit of one occurrence that is to be applied to more of its series. */
 export interface SeriesEdit {
@@ -106,6 +107,22 @@ function getExceptionTime(edit: SeriesEdit, exception: Series['exceptions'][numb
   return moveTimeToDate(fields.time, newDate, timeZone);
 }
 
+/** Builds the changes that fit the skips from `segment` on, and `exceptions`, to a new pattern. */
+function buildPatternTransfer(
+  edit: SeriesEdit,
+  segment: Segment | undefined,
+  exceptions: Series['exceptions'],
+): Change[] {
+  if (!segment || !changesPattern(edit)) return [];
+  const { series, timeZone } = edit;
+  const firstOriginalDate = toOriginalDate(segment, segment.firstDate);
+  const skips = series.skips.filter(
+    (skip) => skip.originalDate >= firstOriginalDate && !series.cutoffs.includes(skip),
+  );
+  const schedule = applyRepeat(edit, applyMove(edit, segment, true), true);
+  return buildWeekdaySwap(series, { skips, exceptions }, schedule, timeZone);
+}
+
 /** Builds the changes that apply `edit` to `segments`, which are in date order, and `exceptions`. */
 export function buildSegmentUpdates(
   edit: SeriesEdit,
@@ -118,11 +135,19 @@ export function buildSegmentUpdates(
     const schedule = applyRepeat(edit, movedSchedule, index === segments.length - 1);
     return buildSegmentUpdate(edit, segment, schedule);
   });
-  const exceptionChanges = exceptions.flatMap((exception) => {
-    const time = getExceptionTime(edit, exception);
-    return buildUpdateChanges('event', exception, { ...occurrenceFields, time });
+  const getExceptionFields = (exception: Series['exceptions'][number]) => ({
+    ...occurrenceFields,
+    time: getExceptionTime(edit, exception),
   });
+  const exceptionChanges = exceptions.flatMap((exception) =>
+    buildUpdateChanges('event', exception, getExceptionFields(exception)),
+  );
+  const transferChanges = buildPatternTransfer(
+    edit,
+    segments[0],
+    exceptions.map((exception) => ({ ...exception, ...getExceptionFields(exception) })),
+  );
   // A new repeat states where the series ends, which replaces the earlier cutoffs.
   const cutoffChanges = repeat ? edit.series.cutoffs.map(buildSkipDeletion) : [];
-  return [...segmentChanges, ...exceptionChanges, ...cutoffChanges];
+  return [...segmentChanges, ...exceptionChanges, ...transferChanges, ...cutoffChanges];
 }
