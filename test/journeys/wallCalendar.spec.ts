@@ -1,5 +1,6 @@
 import { parseEventTime } from '@alcove/dev/eventTime';
 import { seedEvents } from '@alcove/dev/sample/sampleEvents';
+import { seedLists } from '@alcove/dev/sample/sampleLists';
 import { createOwner } from '@alcove/dev/server/accounts';
 import { addDays } from '@alcove/shared/calendar/dates';
 import { toLocalDateTime } from '@alcove/shared/calendar/timeZones';
@@ -29,7 +30,10 @@ test('an event added on the phone appears on the wall', async ({
   await expectNoSeriousViolations(wall);
 });
 
-test("the wall shows the next event's forecast", async ({ owner, openPairedWall }) => {
+test("the wall shows the next event's forecast, with its source", async ({
+  owner,
+  openPairedWall,
+}) => {
   const tomorrow = addDays(toLocalDateTime(Date.now(), ZONE).date, 1);
   await owner.createRecord('event', {
     title: 'Picnic',
@@ -40,6 +44,7 @@ test("the wall shows the next event's forecast", async ({ owner, openPairedWall 
   const { wall } = await openPairedWall(owner, 'calendar');
 
   await expect(wall.getByRole('region', { name: 'Up next' })).toContainText(/\d°Picnic/);
+  await expect(wall.getByText('Weather data by Open-Meteo.com')).toBeVisible();
 });
 
 test("the wall rolls over to the new week at the household's midnight", async ({
@@ -74,4 +79,21 @@ test('a wall left on another week returns to today after a minute', async ({
   await wall.clock.fastForward('01:00');
 
   await expect(wall.getByRole('region', { name: 'Up next' })).toBeVisible();
+});
+
+test('in portrait, a long list pages under its own heading', async ({ owner, openPairedWall }) => {
+  const { wall } = await openPairedWall(owner, 'calendar', {
+    viewport: { width: 800, height: 1280 },
+  });
+  await wall.clock.install();
+  await seedLists({ owner });
+  const lastItem = wall.getByRole('checkbox', { name: 'Birthday candles' });
+  await expect(lastItem).toBeAttached();
+  const heading = wall.getByRole('heading', { name: 'Shopping' });
+
+  await wall.clock.fastForward('00:20');
+
+  await expect(lastItem).toBeInViewport({ ratio: 0.9 });
+  await expect(heading).toBeInViewport();
+  expect((await lastItem.boundingBox())?.x).toBe((await heading.boundingBox())?.x);
 });

@@ -54,6 +54,7 @@ export function CalendarScreen() {
       <div className={styles.panels}>
         <HouseholdPanels />
       </div>
+      <small className={styles.attribution}>{t('weatherAttribution')}</small>
     </div>
   );
 }

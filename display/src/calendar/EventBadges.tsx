@@ -38,7 +38,7 @@ function ForecastBadge({ code, isDay, tempC }: Forecast) {
   const { tempUnit } = useDeviceSettings();
   const ConditionIcon = (isDay ? DAY_ICONS : NIGHT_ICONS)[code];
   return (
-    <span className={styles.forecast}>
+    <span data-forecast className={styles.forecast}>
       <ConditionIcon role="img" aria-label={t(`conditions.${code}`)} size="1.1em" />
       {formatTemperature(tempC, tempUnit)}
     </span>

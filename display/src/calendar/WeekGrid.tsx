@@ -5,6 +5,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '@alcove/shared/calendar/dates';
+import { getDayWeights } from '@alcove/shared/calendar/dayWeights';
 import type { LocalDateTime } from '@alcove/shared/calendar/timeZones';
 import { useOccurrences } from '@alcove/shared/react/calendarHooks';
 import { useHousehold } from '@alcove/shared/react/syncHooks';
@@ -19,10 +20,10 @@ const MINIMUM_HOURS = { startMinutes: 8 * MINUTES_PER_HOUR, endMinutes: 20 * MIN
 /** The share of the grid's height that one line of a title needs. */
 const MIN_BLOCK_FRACTION = 1 / 20;
 
-/** Today is the widest column, and the days that have passed give up space to the rest. */
-function getColumnWeight(date: LocalDate, today: LocalDate): number {
-  if (date === today) return 1.6;
-  return date < today ? 0.8 : 1;
+/** Today is always wide, and the days that have passed give up space to the rest. */
+function getColumnWeight(date: LocalDate, today: LocalDate, contentWeight = 1): number {
+  if (date === today) return Math.max(contentWeight, 1.6);
+  return date < today ? 0.8 : contentWeight;
 }
 
 export function WeekGrid({ week, now }: { week: DateRange; now: LocalDateTime }) {
@@ -33,7 +34,10 @@ export function WeekGrid({ week, now }: { week: DateRange; now: LocalDateTime })
   const hours = findBusyHours(occurrences, timeZone, MINIMUM_HOURS);
   const minBlockMinutes = (hours.endMinutes - hours.startMinutes) * MIN_BLOCK_FRACTION;
   const blocks = layOutBlocks(occurrences, week, timeZone, { ...hours, minBlockMinutes });
-  const dayTracks = dates.map((date) => `minmax(0, ${getColumnWeight(date, now.date)}fr)`);
+  const weights = getDayWeights(dates, blocks, now.date);
+  const dayTracks = dates.map(
+    (date, index) => `minmax(0, ${getColumnWeight(date, now.date, weights[index])}fr)`,
+  );
 
   return (
     <section

@@ -94,6 +94,18 @@
   color: var(--secondary);
 }
 
+.attribution {
+  position: absolute;
+  right: 1.2rem;
+  bottom: 0.1rem;
+  display: none;
+  font-size: 0.7rem;
+  color: var(--secondary);
+}
+.screen:has([data-forecast]) .attribution {
+  display: block;
+}
+
 .panels:not(:empty) {
   width: 15rem;
   min-height: 0;

@@ -41,7 +41,7 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
-@container (width < 5.6rem) {
+@container (width < 6rem) {
   .blockContent {
     margin-left: 0.2rem;
     font-size: 0.8rem;

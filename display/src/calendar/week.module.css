@@ -69,11 +69,11 @@
 .day[aria-current='date'] {
   background: color-mix(in srgb, var(--accent) 6%, transparent);
 }
-/* The line runs behind the blocks, so that it strikes out no title. Its dot stays in front. */
 .nowLine {
   position: absolute;
+  z-index: 1;
   inset-inline: 0.1rem;
-  height: 0.15rem;
+  height: 0.12rem;
   background: var(--accent);
 }
 .nowLine::before {
@@ -81,7 +81,6 @@
   position: absolute;
   top: -0.3rem;
   left: -0.4rem;
-  z-index: 1;
   width: 0.75rem;
   height: 0.75rem;
   border-radius: 50%;

@@ -3,14 +3,31 @@ import styles from './panels.module.css';
 
 const PAGE_INTERVAL_MS = 20_000;
 /** Vertical pages overlap, so that a row cut off on one page is whole on the next. */
-const VERTICAL_PAGE_FRACTION = 0.8;
+const VERTICAL_PAGE_FRACTION = 0.6;
 
-function scrollToNextPage(area: HTMLElement): void {
-  const { scrollTop, scrollLeft, clientHeight, clientWidth, scrollHeight, scrollWidth } = area;
+const SCROLL_TOLERANCE_PX = 2;
+
+function hasNextPage(element: Element): boolean {
+  const { scrollTop, scrollLeft, clientHeight, clientWidth, scrollHeight, scrollWidth } = element;
   const remainingPixels =
     scrollHeight - clientHeight - scrollTop + scrollWidth - clientWidth - scrollLeft;
-  if (remainingPixels <= 2) area.scrollTo(0, 0);
-  else area.scrollBy(clientWidth, clientHeight * VERTICAL_PAGE_FRACTION);
+  return remainingPixels > SCROLL_TOLERANCE_PX;
+}
+
+function scrollByPage(element: Element): void {
+  element.scrollBy(element.clientWidth, element.clientHeight * VERTICAL_PAGE_FRACTION);
+}
+
+/** In portrait each panel scrolls too, and those in view reach their end before `area` moves. */
+function scrollToNextPage(area: HTMLElement): void {
+  const panels = [...area.children];
+  const { right } = area.getBoundingClientRect();
+  const unfinishedPanels = panels.filter(
+    (panel) => panel.getBoundingClientRect().left < right && hasNextPage(panel),
+  );
+  if (unfinishedPanels.length > 0) unfinishedPanels.forEach(scrollByPage);
+  else if (hasNextPage(area)) scrollByPage(area);
+  else for (const element of [area, ...panels]) element.scrollTo(0, 0);
 }
 
 /** Turns its own pages, so that what does not fit is shown without a touch. A touch delays that. */

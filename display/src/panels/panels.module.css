@@ -17,19 +17,27 @@
     margin-bottom: 0.7rem;
   }
 }
-/* A long panel continues in the next column. */
+/* Three panels a page. A long one scrolls under its own header. */
 @media (orientation: portrait) {
   .panels {
-    margin-inline: -0.35rem;
-    columns: 14rem;
-    column-fill: auto;
-    column-gap: 0;
+    --gap: 0.7rem;
+    display: grid;
+    grid: 100% / auto-flow minmax(calc((100% - 2 * var(--gap)) / 3), 1fr);
+    gap: var(--gap);
+    scroll-snap-type: x mandatory;
   }
   .panel {
-    padding-block: 0.35rem;
-    margin-inline: 0.35rem;
-    box-decoration-break: clone;
-    break-before: column;
+    padding-top: 0;
+    overflow-y: auto;
+    scroll-behavior: smooth;
+    scroll-snap-align: start;
+    scrollbar-width: none;
+  }
+  .panel .header {
+    position: sticky;
+    top: 0;
+    padding-top: 0.6rem;
+    background: inherit;
   }
 }
 
@@ -40,7 +48,6 @@
   justify-content: space-between;
   gap: 0.6rem;
   white-space: nowrap;
-  break-after: avoid;
 }
 .header h2,
 .member h3 {
@@ -73,7 +80,6 @@
   padding: 0.2rem 0;
   font-size: 1.2rem;
   text-align: start;
-  break-inside: avoid;
 }
 .checkbox {
   display: grid;
