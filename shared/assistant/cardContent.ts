@@ -102,13 +102,22 @@ function describeNewEvent(action: ActionOf<'event'>, context: CardContext) {
   };
 }
 
+/** Names only the parts that the move changes. */
+function describePreviousTime(action: ActionOf<'moveEvent'>, context: CardContext) {
+  const newParts = Object.values(describeTime(action.newTime, context));
+  const changedParts = Object.values(describeTime(action.time, context)).filter(
+    (part) => !newParts.includes(part),
+  );
+  return changedParts.length > 0 && context.t('previousTime', { time: changedParts.join(', ') });
+}
+
 function describeOccurrence(action: ActionOf<'moveEvent' | 'deleteEvent'>, context: CardContext) {
   const isMove = action.kind === 'moveEvent';
   return {
     titles: [action.title],
     details: listDetails({
       ...describeTime(isMove ? action.newTime : action.time, context),
-      previous: isMove && context.t('previousTime', describeTime(action.time, context)),
+      previous: isMove && describePreviousTime(action, context),
       repeat:
         action.isRepeating &&
         context.t(action.includesFollowing ? 'followingOccurrences' : 'singleOccurrence', {}),

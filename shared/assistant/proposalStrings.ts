@@ -12,7 +12,7 @@ export const PROPOSAL_STRINGS = {
   allDay: 'All day',
   range: '{{start}} – {{end}}',
   dateAndTime: '{{date}}, {{time}}',
-  previousTime: 'Was {{date}}, {{time}}',
+  previousTime: 'Was {{time}}',
   singleOccurrence: 'This date only; the other repeats stay',
   followingOccurrences: 'This date and every later repeat',
   daily_one: 'Every day',

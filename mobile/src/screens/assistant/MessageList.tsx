@@ -1,5 +1,5 @@
 import { EXAMPLE_MESSAGES } from '@alcove/shared/assistant/examples';
-import type { AssistantMessage } from '@alcove/shared/contract/assistant';
+import type { AssistantMessage, AssistantReply } from '@alcove/shared/contract/assistant';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
@@ -23,6 +23,11 @@ interface MessageListProps {
   sender: MessageSender;
   onChoose: (text: string) => void;
   onDecide: () => void;
+}
+
+/** Choices that come with cards expire when the cards are decided. */
+function listCurrentChoices({ choices, proposedAction }: AssistantReply): string[] {
+  return proposedAction?.cards.every(({ status }) => status !== 'open') ? [] : choices;
 }
 
 export function MessageList({ deviceId, sender, onChoose, onDecide }: MessageListProps) {
@@ -67,7 +72,7 @@ export function MessageList({ deviceId, sender, onChoose, onDecide }: MessageLis
   const [latest] = messages;
   const choices =
     latest && latest.authorId === userId && unansweredMessages.length === 0
-      ? latest.reply.choices
+      ? listCurrentChoices(latest.reply)
       : [];
   return (
     <>
@@ -78,8 +83,13 @@ export function MessageList({ deviceId, sender, onChoose, onDecide }: MessageLis
         role="log"
         aria-label={t('history')}
         data={messages}
-        renderItem={({ item }) => (
-          <MessageRow message={item} deviceId={deviceId} onDecide={onDecide} />
+        renderItem={({ item, index }) => (
+          <MessageRow
+            message={item}
+            previousCreatedAt={messages[index + 1]?.createdAt}
+            deviceId={deviceId}
+            onDecide={onDecide}
+          />
         )}
         ListHeaderComponent={
           <View>

@@ -7,16 +7,19 @@ import { Text } from '../../components/Text';
 import { useSessionStore } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 import { ReplyBubble, RequestBubble } from './Bubble';
+import { DateSeparator } from './DateSeparator';
 import { ProposalCard } from './ProposalCard';
 
 interface MessageRowProps {
   message: AssistantMessage;
+  previousCreatedAt: string | undefined;
   deviceId: string;
   onDecide: () => void;
 }
 
 export const MessageRow = memo(function MessageRow({
-  message: { authorId, text, reply },
+  message: { authorId, text, reply, createdAt },
+  previousCreatedAt,
   ...cardProps
 }: MessageRowProps) {
   const isOwn = useSessionStore(({ session }) => session?.user.id === authorId);
@@ -28,6 +31,7 @@ export const MessageRow = memo(function MessageRow({
 
   return (
     <View style={styles.row}>
+      <DateSeparator createdAt={createdAt} previousCreatedAt={previousCreatedAt} />
       <RequestBubble
         text={text}
         authorName={isOwn ? undefined : (member?.displayName ?? device?.name)}

@@ -1,15 +1,13 @@
 import type { Proposal, ProposalDecision } from '@alcove/shared/contract/assistant';
-import { useIsMutating } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { CardSummary } from './CardSummary';
 import { useLiveProposal } from './useLiveProposal';
-import { useProposalDecision } from './useProposalDecision';
+import { useIsDeciding, useProposalDecision } from './useProposalDecision';
 import { useProposalLinks } from './useProposalLinks';
 
 interface ProposalCardProps {
@@ -25,8 +23,8 @@ export function ProposalCard({ proposal: storedProposal, deviceId, onDecide }: P
   const { mutate, isPending, variables } = useProposalDecision(deviceId);
   const { id, status, action } = proposal;
   // The copy receives a card's own changes just before the card receives its status.
-  const isDeciding = useIsMutating() > 0;
-  const isOpen = status === 'open';
+  const isDeciding = useIsDeciding(id);
+  const isOpen = status === 'open' && (isDeciding || !proposal.hasTargetChanged);
   const isConfirmed = status === 'confirmed';
 
   const getDecisionProps = (decision: ProposalDecision) => ({
@@ -41,9 +39,6 @@ export function ProposalCard({ proposal: storedProposal, deviceId, onDecide }: P
   return (
     <View testID="proposalCard" style={[styles.card, isOpen && styles.openCard]}>
       <CardSummary action={action} isOpen={isOpen} isDiscarded={!isOpen && !isConfirmed} />
-      {proposal.hasTargetChanged && !isDeciding && (
-        <ErrorText message={t('assistant:targetChanged')} />
-      )}
       {isOpen ? (
         <View style={styles.footer}>
           <Button
@@ -76,7 +71,7 @@ export function ProposalCard({ proposal: storedProposal, deviceId, onDecide }: P
             color={isConfirmed ? 'text' : 'secondary'}
             style={styles.status}
           >
-            {t(status)}
+            {t(status === 'open' ? 'assistant:targetChanged' : status)}
           </Text>
           {/* View takes Confirm's position, so that a second tap on Confirm cannot undo it. */}
           {isConfirmed && (
@@ -87,7 +82,7 @@ export function ProposalCard({ proposal: storedProposal, deviceId, onDecide }: P
               {...getDecisionProps('undo')}
             />
           )}
-          {isConfirmed && (
+          {(isConfirmed || (status === 'open' && action.kind === 'moveEvent')) && (
             <Button
               variant="secondary"
               label={t('assistant:view')}
