@@ -5,6 +5,11 @@ import { toInstantMs } from './timeZones';
 
 const FORECAST_HORIZON_MS = 7 * DAY_MS;
 const MIDDAY_MINUTES = 12 * 60;
+const FAHRENHEIT_COUNTRIES = ['US', 'BS', 'BZ', 'KY', 'PR', 'PW'];
+
+export function getDefaultTemperatureUnit(country?: string | null): DeviceSettings['tempUnit'] {
+  return FAHRENHEIT_COUNTRIES.includes(country ?? '') ? 'F' : 'C';
+}
 
 /** Returns whole degrees, such as `21°`. */
 export function formatTemperature(tempC: number, unit: DeviceSettings['tempUnit']): string {

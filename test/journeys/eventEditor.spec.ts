@@ -55,7 +55,7 @@ test('a new event is saved with its repeat, its people and a category made in pl
   await phone.getByRole('radio', { name: 'Weekly' }).click();
   await pressButton(phone, 'Repeat less often');
   await phone.getByRole('checkbox', { name: 'Friday' }).click();
-  await phone.getByRole('switch', { name: 'Stop repeating' }).click();
+  await phone.getByRole('switch', { name: 'Set a last day' }).click();
   await pickValue(phone, 'Last day', '2026-01-21');
   await pressButton(phone, 'New category');
   await phone.getByLabel('Name').fill('Sport');
@@ -182,4 +182,17 @@ test.describe('an outside event', () => {
     await expect(phone.getByText('this calendar gives no link')).toBeVisible();
     await expect(phone.getByRole('button', { name: 'Open in source' })).toBeHidden();
   });
+});
+
+test('the "Not saved yet" message closes with the editor', async ({ owner, openWeek }) => {
+  const phone = await openWeek(owner);
+  await pressButton(phone, 'New event');
+  await pressButton(phone, 'Save');
+  const message = phone.getByRole('alert').filter({ hasText: 'Not saved yet' });
+  await expect(message).toBeVisible();
+
+  await pressButton(phone, 'Close');
+
+  await expect(phone.getByLabel('Title')).toBeHidden();
+  expect(await message.count()).toBe(0);
 });

@@ -8,6 +8,9 @@ import { colors, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Fits "10:00 AM", so that the buttons of adjacent rows align. */
+const TIME_BUTTON_WIDTH = 92;
+
 interface DateTimeButtonProps extends Omit<DateTimePickerProps, 'onClose'> {
   disabled?: boolean;
   isInvalid?: boolean;
@@ -33,9 +36,9 @@ export function DateTimeButton({ disabled, isInvalid, ...pickerProps }: DateTime
         aria-label={`${label}, ${text}`}
         disabled={disabled}
         onPress={openPicker}
-        style={styles.button}
+        style={[styles.button, mode === 'time' && styles.time]}
       >
-        <Text variant="callout" color={isInvalid ? 'danger' : 'text'}>
+        <Text variant="callout" color={isInvalid ? 'danger' : 'text'} centered>
           {text}
         </Text>
       </Touchable>
@@ -52,4 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.raised,
   },
+  time: { minWidth: TIME_BUTTON_WIDTH },
 });

@@ -16,26 +16,28 @@ export interface RowProps extends AccessibilityProps {
   onPress?: () => void;
 }
 
-/** One line of a `FormGroup` or a list: label left, value right. */
+/** One line of a `FormGroup` or a list: label left, value right, or below when it does not fit. */
 export function Row({ label, labelColor, detail, value, leading, trailing, ...props }: RowProps) {
   const Container = props.onPress ? Touchable : View;
   const hasChevron = props.onPress && trailing === undefined;
   return (
     <Container style={styles.row} {...props}>
       {leading}
-      <View style={styles.labels}>
-        <Text color={labelColor}>{label}</Text>
-        {detail ? (
-          <Text variant="hint" color="secondary">
-            {detail}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text color={labelColor}>{label}</Text>
+          {detail ? (
+            <Text variant="hint" color="secondary">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text color="secondary" numberOfLines={2} style={styles.value}>
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="secondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {hasChevron ? (
         <Icon name="chevron-forward" color="secondary" size={sizes.smallIcon} />
       ) : (
@@ -54,6 +56,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.inset,
     paddingVertical: spacing.sm + spacing.xxs,
   },
-  labels: { flex: 1, gap: spacing.xxs },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  labels: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
+  value: { maxWidth: '100%' },
 });

@@ -7,6 +7,7 @@ import { useSessionUserRefresh } from '../hooks/useSessionUserRefresh';
 import { CalendarLoginScreen } from '../screens/calendarSync/CalendarLoginScreen';
 import { CalendarSyncScreen } from '../screens/calendarSync/CalendarSyncScreen';
 import { ConnectionScreen } from '../screens/calendarSync/ConnectionScreen';
+import { CategoriesScreen } from '../screens/categories/CategoriesScreen';
 import { CategoryEditorScreen } from '../screens/categories/CategoryEditorScreen';
 import { ChoreEditorScreen } from '../screens/chores/ChoreEditorScreen';
 import { ChoresScreen } from '../screens/chores/ChoresScreen';
@@ -94,6 +95,11 @@ export function HouseholdNavigator() {
           name="ChoresOverview"
           component={ChoresScreen}
           options={{ title: t('tabs.Chores', { ns: 'devices' }) }}
+        />
+        <Stack.Screen
+          name="CategoriesOverview"
+          component={CategoriesScreen}
+          options={{ title: t('tabs.Categories', { ns: 'devices' }) }}
         />
       </Stack.Group>
       <Stack.Group screenLayout={renderScreenLayout} screenOptions={MODAL_OPTIONS}>

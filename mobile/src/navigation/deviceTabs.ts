@@ -10,7 +10,7 @@ import { ListsScreen } from '../screens/lists/ListsScreen';
 import { DeviceSettingsScreen } from '../screens/settings/DeviceSettingsScreen';
 import { VideosScreen } from '../screens/videos/VideosScreen';
 import { WeekScreen } from '../screens/week/WeekScreen';
-import type { DeviceTabName, DeviceTabProps } from './types';
+import type { DeviceTabName, DeviceTabProps, RootStackParamList } from './types';
 
 interface DeviceTab {
   name: DeviceTabName;
@@ -18,6 +18,8 @@ interface DeviceTab {
   component: ComponentType<DeviceTabProps>;
   /** Opening the tab without this feature also opens the Paywall. */
   feature?: Feature;
+  /** The stack route that shows this tab's screen without a device. */
+  overviewRoute?: Extract<keyof RootStackParamList, `${string}Overview`>;
 }
 
 const SETTINGS_TAB: DeviceTab = {
@@ -39,10 +41,26 @@ export const DEVICE_TABS: Record<DeviceType, DeviceTab[]> = {
     SETTINGS_TAB,
   ],
   calendar: [
-    { name: 'Week', icon: 'calendar-outline', component: WeekScreen },
-    { name: 'Lists', icon: 'list-outline', component: ListsScreen },
-    { name: 'Chores', icon: 'star-outline', component: ChoresScreen, feature: 'chores' },
-    { name: 'Categories', icon: 'color-palette-outline', component: CategoriesScreen },
+    {
+      name: 'Week',
+      icon: 'calendar-outline',
+      component: WeekScreen,
+      overviewRoute: 'WeekOverview',
+    },
+    { name: 'Lists', icon: 'list-outline', component: ListsScreen, overviewRoute: 'ListsOverview' },
+    {
+      name: 'Chores',
+      icon: 'star-outline',
+      component: ChoresScreen,
+      feature: 'chores',
+      overviewRoute: 'ChoresOverview',
+    },
+    {
+      name: 'Categories',
+      icon: 'color-palette-outline',
+      component: CategoriesScreen,
+      overviewRoute: 'CategoriesOverview',
+    },
     SETTINGS_TAB,
   ],
 };

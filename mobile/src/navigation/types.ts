@@ -37,13 +37,14 @@ export type RootStackParamList = {
   ProposedItemsEditor: { proposalId: string; action: ActionOf<'listItems'> };
   ListEditor: { listId?: string };
 
-  WeekOverview: { deviceId: string; date: LocalDate; occurrenceId?: string };
-  EventSearch: { deviceId: string };
+  WeekOverview: { deviceId?: string; date: LocalDate; occurrenceId?: string } | undefined;
+  EventSearch: { deviceId?: string };
 
   /** An existing occurrence is found by its id on one of the dates that it covers. */
   EventEditor:
     | { occurrenceId: string; date: LocalDate; proposedFields?: Partial<EventDetails> }
     | { draft: Partial<EventDetails>; draftId?: string };
+  CategoriesOverview: undefined;
   CategoryEditor: { categoryId?: string; draftId?: string };
 
   CalendarSync: undefined;

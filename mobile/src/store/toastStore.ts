@@ -13,6 +13,10 @@ export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+export function dismissToastByMessage(message: string): void {
+  if (useToastStore.getState().toast?.message === message) dismissToast();
+}
+
 export function showToast({ action, ...toast }: BannerProps): void {
   const dismissingAction = action && {
     label: action.label,

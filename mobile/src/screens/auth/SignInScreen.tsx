@@ -32,7 +32,7 @@ export function SignInScreen() {
             <Text role="heading" variant="display" color="onAccent">
               {t('common:appName')}
             </Text>
-            <Text color="onAccent" centered>
+            <Text color="onAccent" centered style={styles.message}>
               {isCodeSent ? t('codeSent', { email }) : t(isInvited ? 'invited' : 'tagline')}
             </Text>
           </View>
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.accent },
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.sm },
   brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.md },
+  message: { alignSelf: 'stretch' },
 });

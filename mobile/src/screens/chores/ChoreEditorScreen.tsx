@@ -1,6 +1,7 @@
 import { getWeekday } from '@alcove/shared/calendar/dates';
 import type { Chore } from '@alcove/shared/chores/choreChart';
 import { choreResource } from '@alcove/shared/contract/chores';
+import { MAX_CHORE_POINTS } from '@alcove/shared/contract/limits';
 import { useToday } from '@alcove/shared/react/calendarHooks';
 import { useRecords, useSyncClient } from '@alcove/shared/react/syncHooks';
 import { sortByText } from '@alcove/shared/text/names';
@@ -11,16 +12,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { ErrorText } from '../../components/ErrorText';
 import { FormGroup } from '../../components/FormGroup';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { StepperRow } from '../../components/StepperRow';
 import { TextField } from '../../components/TextField';
 import { WeekdayPicker } from '../../components/WeekdayPicker';
 import { useRecordEditor } from '../../hooks/useRecordEditor';
 import type { StackScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { PointsStepper } from './PointsStepper';
 
 export function ChoreEditorScreen({ route: { params } }: StackScreenProps<'ChoreEditor'>) {
   const { t } = useTranslation('chores');
@@ -62,29 +63,32 @@ export function ChoreEditorScreen({ route: { params } }: StackScreenProps<'Chore
           autoFocus={!formState.defaultValues?.title}
         />
       </FormGroup>
-      <FormGroup label={t('assignee')} hint={t('assigneeHint')}>
-        <View role="radiogroup" aria-label={t('assignee')} style={styles.members}>
-          {members.map(({ id, displayName }) => (
-            <Chip
-              key={id}
-              role="radio"
-              label={displayName}
-              isSelected={id === assignee.field.value}
-              onPress={() => assignee.field.onChange(id)}
-            />
-          ))}
-        </View>
-      </FormGroup>
+      <ChipGroup label={t('assignee')} hint={t('assigneeHint')}>
+        {members.map(({ id, displayName }) => (
+          <Chip
+            key={id}
+            role="radio"
+            label={displayName}
+            isSelected={id === assignee.field.value}
+            onPress={() => assignee.field.onChange(id)}
+          />
+        ))}
+      </ChipGroup>
       <FormGroup label={t('days')}>
         <View>
           <WeekdayPicker value={days.field.value} onChange={days.field.onChange} />
           <ErrorText message={days.fieldState.error?.message} style={styles.error} />
         </View>
       </FormGroup>
-      <FormGroup hint={t('pointsHint')}>
-        <Row
-          label={t('points')}
-          trailing={<PointsStepper value={points.field.value} onChange={points.field.onChange} />}
+      <FormGroup label={t('points')} hint={t('pointsHint')}>
+        <StepperRow
+          label={t('pointCount', { count: points.field.value })}
+          value={points.field.value}
+          minimum={0}
+          maximum={MAX_CHORE_POINTS}
+          decrementLabel={t('fewerPoints')}
+          incrementLabel={t('morePoints')}
+          onChange={points.field.onChange}
         />
       </FormGroup>
       {chore && (
@@ -95,6 +99,5 @@ export function ChoreEditorScreen({ route: { params } }: StackScreenProps<'Chore
 }
 
 const styles = StyleSheet.create({
-  members: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.inset },
   error: { paddingHorizontal: spacing.inset, paddingBottom: spacing.sm },
 });

@@ -12,6 +12,7 @@ import { useIsOwner } from '../../hooks/useIsOwner';
 import { useOpenPendingInvite } from '../../hooks/useOpenPendingInvite';
 import { useOwnerName } from '../../hooks/useOwnerName';
 import type { StackScreenProps } from '../../navigation/types';
+import { CalendarShortcuts } from './CalendarShortcuts';
 import { DeviceCard } from './DeviceCard';
 
 export function DevicesScreen({ navigation }: StackScreenProps<'Devices'>) {
@@ -42,6 +43,7 @@ export function DevicesScreen({ navigation }: StackScreenProps<'Devices'>) {
         message={isOwner ? t('emptyMessage') : memberHint}
       >
         {isOwner && <Button label={t('add')} onPress={addDevice} />}
+        <CalendarShortcuts />
       </EmptyState>
     );
   }
@@ -60,6 +62,7 @@ export function DevicesScreen({ navigation }: StackScreenProps<'Devices'>) {
             {memberHint}
           </Text>
         )}
+        {!devices.some(({ type }) => type === 'calendar') && <CalendarShortcuts />}
       </Screen>
       {isOwner && <FloatingButton label={t('add')} onPress={addDevice} />}
     </>

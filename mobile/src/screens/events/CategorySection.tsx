@@ -5,10 +5,10 @@ import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Icon } from '../../components/Icon';
 import { sizes } from '../../theme';
 import { Swatch } from '../categories/Swatch';
-import { ChipGroup } from './ChipGroup';
 import type { EventFieldProps } from './eventFormSchema';
 
 export function CategorySection({ control }: EventFieldProps) {

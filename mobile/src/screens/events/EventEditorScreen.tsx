@@ -1,12 +1,13 @@
 import { findOccurrence } from '@alcove/shared/calendar/occurrences';
 import { getOccurrenceDetails } from '@alcove/shared/calendar/series';
 import { createDefaultTime } from '@alcove/shared/calendar/timeEdits';
-import { useHousehold, useSyncClient } from '@alcove/shared/react/syncHooks';
+import { useHousehold, useSyncClient, useSyncStatus } from '@alcove/shared/react/syncHooks';
 import type { HouseholdCopy } from '@alcove/shared/sync/HouseholdCopy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ListSkeleton } from '../../components/ListSkeleton';
 import type { RootStackParamList, StackScreenProps } from '../../navigation/types';
 import { EventForm, type EventFormProps } from './EventForm';
 import { OutsideEventDetails } from './OutsideEventDetails';
@@ -31,7 +32,7 @@ function readFormProps(
   };
 }
 
-export function EventEditorScreen({ route, navigation }: StackScreenProps<'EventEditor'>) {
+function EventEditor({ route, navigation }: StackScreenProps<'EventEditor'>) {
   const { t } = useTranslation(['events', 'common']);
   const { copy } = useSyncClient();
   const { timeZone } = useHousehold();
@@ -47,4 +48,15 @@ export function EventEditorScreen({ route, navigation }: StackScreenProps<'Event
   const { occurrence } = formProps;
   if (occurrence?.event.external) return <OutsideEventDetails occurrence={occurrence} />;
   return <EventForm {...formProps} />;
+}
+
+export function EventEditorScreen(props: StackScreenProps<'EventEditor'>) {
+  const { copy } = useSyncClient();
+  const { timeZone } = useHousehold();
+  const isCacheLoaded = useSyncStatus((status) => status.isCacheLoaded);
+  const [hasEndDate] = useState(() =>
+    Boolean(readFormProps(props.route.params, copy, timeZone)?.initialDetails.repeat?.until),
+  );
+  // A series whose later segment has not loaded seems to end, and saving that end would delete it.
+  return hasEndDate && !isCacheLoaded ? <ListSkeleton /> : <EventEditor {...props} />;
 }

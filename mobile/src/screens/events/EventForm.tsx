@@ -1,9 +1,9 @@
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
 import { getChangedFields } from '@alcove/shared/contract/changedFields';
 import type { EventDetails } from '@alcove/shared/contract/events';
-import { MAX_PLACE_SUGGESTIONS } from '@alcove/shared/contract/places';
 import { useHousehold, useSyncClient } from '@alcove/shared/react/syncHooks';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -13,18 +13,15 @@ import { TextField } from '../../components/TextField';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useEditorScreen } from '../../hooks/useEditorScreen';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
-import { dismissToast, showToast } from '../../store/toastStore';
-import { sizes } from '../../theme';
+import { dismissToast, dismissToastByMessage, showToast } from '../../store/toastStore';
 import { CategorySection } from './CategorySection';
 import { createEventFormSchema } from './eventFormSchema';
 import { LocationSection } from './LocationSection';
 import { MemberSection } from './MemberSection';
+import { SUGGESTIONS_HEIGHT } from './PlaceSuggestions';
 import { RepeatSection } from './RepeatSection';
 import { TimeSection } from './TimeSection';
 import { useOccurrenceActions } from './useOccurrenceActions';
-
-/** Keeps the place suggestions under a focused field clear of the keyboard. */
-const SUGGESTIONS_HEIGHT = MAX_PLACE_SUGGESTIONS * sizes.row;
 
 export interface EventFormProps {
   initialDetails: EventDetails;
@@ -54,6 +51,8 @@ export function EventForm({ initialDetails, occurrence, draftId, proposedFields 
     // The invalid field can be scrolled out of view.
     onSave: handleSubmit(saveEvent, () => showToast({ tone: 'danger', message: t('invalid') })),
   });
+
+  useEffect(() => () => dismissToastByMessage(t('invalid')), [t]);
 
   function createEvent(fields: EventDetails) {
     const id = draftId ?? createId();

@@ -1,24 +1,17 @@
 import { formatTemperature } from '@alcove/shared/calendar/weather';
 import type { EventTime } from '@alcove/shared/contract/events';
 import type { Place } from '@alcove/shared/contract/places';
-import { useRecord, useRecords } from '@alcove/shared/react/syncHooks';
 import { useForecast } from '@alcove/shared/react/weatherHooks';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { getWeatherIconName } from './weatherIcons';
 
 interface ForecastRowProps {
   place: Place;
   time: EventTime;
   onPress?: () => void;
-}
-
-/** The editor belongs to no device, so it uses the unit of a calendar, or else of a frame. */
-function useTemperatureUnit() {
-  const devices = useRecords('device');
-  const device = devices.find(({ type }) => type === 'calendar') ?? devices[0];
-  return useRecord('deviceSettings', device?.id)?.tempUnit ?? 'C';
 }
 
 export function ForecastRow({ place, time, onPress }: ForecastRowProps) {

@@ -8,6 +8,7 @@ import { FormGroup } from '../../components/FormGroup';
 import { Icon } from '../../components/Icon';
 import { LabelledInput } from '../../components/LabelledInput';
 import { Row } from '../../components/Row';
+import { SwitchRow } from '../../components/SwitchRow';
 import type { EventFieldProps } from './eventFormSchema';
 import { ForecastRow } from './ForecastRow';
 import { PlaceSuggestions } from './PlaceSuggestions';
@@ -24,6 +25,7 @@ export function LocationSection({ control }: EventFieldProps) {
   } = useController({ control, name: 'location' });
   const [text, setText] = useState(location?.text ?? '');
   const [mode, setMode] = useState<'idle' | 'typing' | 'searchingTown'>('idle');
+  const [savesHomeTown, setSavesHomeTown] = useState(false);
   const search = usePlaceSearch(location?.place ? '' : text);
   const hasForecast = useHasFeature('weather') && location !== null;
   const place = location?.place ?? (search.data && (search.data.match ?? homePlace));
@@ -47,15 +49,26 @@ export function LocationSection({ control }: EventFieldProps) {
     onChange(selection);
   }
 
+  function searchTown() {
+    setSavesHomeTown(!place);
+    setMode('searchingTown');
+  }
+
   function renderTown() {
-    const searchTown = () => setMode('searchingTown');
     if (mode === 'searchingTown') {
       return (
-        <TownSearch
-          suggestsHomeTown={!place}
-          onSelect={(town) => selectLocation({ text, place: town })}
-          onCancel={() => setMode('idle')}
-        />
+        <>
+          <SwitchRow
+            label={t('weather:useAsHomeTown')}
+            value={savesHomeTown}
+            onChange={setSavesHomeTown}
+          />
+          <TownSearch
+            savesHomeTown={savesHomeTown}
+            onSelect={(town) => selectLocation({ text, place: town })}
+            onCancel={() => setMode('idle')}
+          />
+        </>
       );
     }
     if (place) return <ForecastRow place={place} time={time} onPress={searchTown} />;

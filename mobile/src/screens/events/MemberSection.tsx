@@ -3,9 +3,9 @@ import { sortByText } from '@alcove/shared/text/names';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Icon } from '../../components/Icon';
 import { sizes } from '../../theme';
-import { ChipGroup } from './ChipGroup';
 import type { EventFieldProps } from './eventFormSchema';
 
 export function MemberSection({ control }: EventFieldProps) {

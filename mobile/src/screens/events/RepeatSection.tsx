@@ -5,18 +5,18 @@ import {
   canExceedMonthLength,
   listRepeatWeekdays,
 } from '@alcove/shared/calendar/repeats';
-import { repeatSchema, type Repeat } from '@alcove/shared/contract/events';
+import { MAX_REPEAT_INTERVAL, repeatSchema, type Repeat } from '@alcove/shared/contract/events';
 import { useHousehold } from '@alcove/shared/react/syncHooks';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeButton } from '../../components/DateTimeButton';
 import { FormGroup } from '../../components/FormGroup';
 import { SelectRow } from '../../components/SelectRow';
+import { StepperRow } from '../../components/StepperRow';
 import { SwitchRow } from '../../components/SwitchRow';
 import { WeekdayPicker } from '../../components/WeekdayPicker';
 import { DateRow } from './DateRow';
 import type { EventFieldProps } from './eventFormSchema';
-import { IntervalRow } from './IntervalRow';
 
 const FREQUENCIES = repeatSchema.shape.frequency.options;
 const DEFAULT_PERIOD_COUNT = 6;
@@ -56,7 +56,15 @@ export function RepeatSection({ control }: EventFieldProps) {
         onChange={setFrequency}
       />
       {repeat && (
-        <IntervalRow repeat={repeat} onChange={(interval) => updateRepeat({ interval })} />
+        <StepperRow
+          label={t(`repeat.every.${repeat.frequency}`, { count: repeat.interval })}
+          value={repeat.interval}
+          minimum={1}
+          maximum={MAX_REPEAT_INTERVAL}
+          decrementLabel={t('repeat.moreOften')}
+          incrementLabel={t('repeat.lessOften')}
+          onChange={(interval) => updateRepeat({ interval })}
+        />
       )}
       {repeat?.frequency === 'weekly' && (
         <WeekdayPicker value={listRepeatWeekdays(repeat, startDate)} onChange={setWeekdays} />

@@ -14,12 +14,14 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeButton } from '../../components/DateTimeButton';
 import { FormGroup } from '../../components/FormGroup';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useTimeZoneNote } from '../household/useTimeZoneNote';
 import { DateRow } from './DateRow';
 import type { EventFieldProps } from './eventFormSchema';
 
 export function TimeSection({ control }: EventFieldProps) {
   const { t } = useTranslation('events');
   const { timeZone } = useHousehold();
+  const timeZoneNote = useTimeZoneNote();
   const {
     field: { value: time, onChange },
     formState: { errors },
@@ -59,7 +61,7 @@ export function TimeSection({ control }: EventFieldProps) {
   }
 
   return (
-    <FormGroup>
+    <FormGroup hint={time.allDay ? undefined : timeZoneNote}>
       <SwitchRow label={t('allDay')} value={time.allDay} onChange={setAllDay} />
       {renderBoundary('start')}
       {renderBoundary('end')}

@@ -6,29 +6,27 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/describeError';
 import { Button } from '../../components/Button';
 import { LabelledInput } from '../../components/LabelledInput';
-import { SwitchRow } from '../../components/SwitchRow';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
 import { PlaceSuggestions } from './PlaceSuggestions';
 import { usePlaceSearch } from './usePlaceSearch';
 
 interface TownSearchProps {
-  /** Whether the selected town is, by default, also saved as the household's home town. */
-  suggestsHomeTown: boolean;
+  /** Whether the selected town is saved as the household's home town. */
+  savesHomeTown: boolean;
   onSelect: (place: Place) => void;
   onCancel: () => void;
 }
 
-export function TownSearch({ suggestsHomeTown, onSelect, onCancel }: TownSearchProps) {
+export function TownSearch({ savesHomeTown, onSelect, onCancel }: TownSearchProps) {
   const { t } = useTranslation(['weather', 'common']);
   const household = useHousehold();
   const submitChanges = useSubmitChanges();
   const [text, setText] = useState('');
-  const [isHomeTown, setIsHomeTown] = useState(suggestsHomeTown);
   const { data, error, isPlaceholderData } = usePlaceSearch(text);
   const hasNoResults = data?.suggestions.length === 0 && !isPlaceholderData;
 
   function selectTown(place: Place) {
-    if (isHomeTown) {
+    if (savesHomeTown) {
       void submitChanges(buildUpdateChanges('household', household, { homePlace: place }));
     }
     onSelect(place);
@@ -41,7 +39,6 @@ export function TownSearch({ suggestsHomeTown, onSelect, onCancel }: TownSearchP
 
   return (
     <>
-      <SwitchRow label={t('useAsHomeTown')} value={isHomeTown} onChange={setIsHomeTown} />
       <LabelledInput
         label={t('town')}
         placeholder={t('townPlaceholder')}

@@ -1,4 +1,4 @@
-import { useHousehold, useRecords, useTier } from '@alcove/shared/react/syncHooks';
+import { useHasFeature, useHousehold, useRecords, useTier } from '@alcove/shared/react/syncHooks';
 import { useTranslation } from 'react-i18next';
 import { FormGroup } from '../../components/FormGroup';
 import { IconTile } from '../../components/IconTile';
@@ -6,7 +6,10 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useIsOwner } from '../../hooks/useIsOwner';
 import type { StackScreenProps } from '../../navigation/types';
+import { CalendarSyncRow } from '../calendarSync/CalendarSyncRow';
+import { SUGGESTIONS_HEIGHT } from '../events/PlaceSuggestions';
 import { AccountGroup } from './AccountGroup';
+import { HomeTownRow } from './HomeTownRow';
 import { InviteGroup } from './InviteGroup';
 import { MemberGroup } from './MemberGroup';
 import { DeleteHouseholdGroup, LeaveHouseholdGroup } from './MembershipGroups';
@@ -17,12 +20,13 @@ export function HouseholdScreen({ navigation }: StackScreenProps<'Household'>) {
   const { name, timeZone, country } = useHousehold();
   const isOwner = useIsOwner();
   const tier = useTier();
+  const hasWeather = useHasFeature('weather');
   const isAlone = useRecords('member').length === 1;
   const hasDevices = useRecords('device').length > 0;
   const regionNames = [getTimeZoneCity(timeZone), country && getCountryName(country)];
 
   return (
-    <Screen>
+    <Screen bottomOffset={SUGGESTIONS_HEIGHT}>
       <FormGroup>
         <Row
           leading={<IconTile name="home-outline" />}
@@ -35,10 +39,8 @@ export function HouseholdScreen({ navigation }: StackScreenProps<'Household'>) {
           value={t(`common:tiers.${tier}`)}
           onPress={() => navigation.navigate('Paywall', {})}
         />
-        <Row
-          label={t('common:features.calendarSync.name')}
-          onPress={() => navigation.navigate('CalendarSync')}
-        />
+        <CalendarSyncRow />
+        {hasWeather && <HomeTownRow />}
         {isAlone && !hasDevices && (
           <Row label={t('join.another')} onPress={() => navigation.navigate('JoinHousehold', {})} />
         )}

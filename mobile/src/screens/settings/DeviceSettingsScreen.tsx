@@ -13,6 +13,7 @@ import { useIsOwner } from '../../hooks/useIsOwner';
 import { useOwnerName } from '../../hooks/useOwnerName';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
 import type { DeviceTabProps } from '../../navigation/types';
+import { CalendarSyncRow } from '../calendarSync/CalendarSyncRow';
 import { DeviceStatusRow } from './DeviceStatusRow';
 import { DisplayGroup } from './DisplayGroup';
 import type { SettingsGroupProps } from './settingsGroupProps';
@@ -61,6 +62,11 @@ export function DeviceSettingsScreen({ route }: DeviceTabProps) {
         />
         <DeviceStatusRow device={device} settings={settings} />
       </FormGroup>
+      {device.type === 'calendar' && (
+        <FormGroup>
+          <CalendarSyncRow />
+        </FormGroup>
+      )}
       <DisplayGroup {...groupProps} />
       <SleepGroup {...groupProps} />
       {device.type === 'frame' && <SoundGroup {...groupProps} />}

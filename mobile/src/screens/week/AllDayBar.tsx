@@ -7,19 +7,23 @@ import { showToast } from '../../store/toastStore';
 import { colors, radii, spacing } from '../../theme';
 import { ClippedText } from './ClippedText';
 import { ForecastBadge } from './ForecastBadge';
-import { getBarFrame } from './gridGeometry';
+import { getBarFrame, type DayColumns } from './gridGeometry';
 import { GridTouchable } from './GridTouchable';
 import { MemberInitials } from './MemberInitials';
 import { useOccurrenceAppearance } from './useOccurrenceAppearance';
-import { useWeekContext } from './weekContext';
 
 const MIN_DETAILED_WIDTH = 90;
 const INITIALS_WIDTH_SHARE = 0.25;
 
-function EventBar({ bar, occurrence }: { bar: Bar; occurrence: Occurrence }) {
+interface AllDayBarProps {
+  bar: Bar;
+  columns: DayColumns;
+}
+
+function EventBar({ bar, columns, occurrence }: AllDayBarProps & { occurrence: Occurrence }) {
   const { eventColors, members, forecast, buttonProps, surfaceStyle } =
     useOccurrenceAppearance(occurrence);
-  const frame = getBarFrame(bar, useWeekContext().columns);
+  const frame = getBarFrame(bar, columns);
   const isWide = frame.width >= MIN_DETAILED_WIDTH;
   return (
     <GridTouchable
@@ -44,9 +48,9 @@ function EventBar({ bar, occurrence }: { bar: Bar; occurrence: Occurrence }) {
 }
 
 /** A holiday has no editor, so pressing it shows its whole name. */
-function HolidayBar({ bar }: { bar: Bar }) {
+function HolidayBar({ bar, columns }: AllDayBarProps) {
   const { t } = useTranslation('week');
-  const frame = getBarFrame(bar, useWeekContext().columns);
+  const frame = getBarFrame(bar, columns);
   const message = t('holiday', { name: bar.title, date: formatDate(bar.firstDate, 'long') });
   return (
     <GridTouchable
@@ -63,12 +67,9 @@ function HolidayBar({ bar }: { bar: Bar }) {
   );
 }
 
-export function AllDayBar({ bar }: { bar: Bar }) {
-  return bar.occurrence ? (
-    <EventBar bar={bar} occurrence={bar.occurrence} />
-  ) : (
-    <HolidayBar bar={bar} />
-  );
+export function AllDayBar(props: AllDayBarProps) {
+  const { occurrence } = props.bar;
+  return occurrence ? <EventBar {...props} occurrence={occurrence} /> : <HolidayBar {...props} />;
 }
 
 const styles = StyleSheet.create({

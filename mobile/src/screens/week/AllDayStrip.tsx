@@ -10,8 +10,7 @@ import { AllDayBar } from './AllDayBar';
 import { BAR_ROW_HEIGHT, getBarFrame } from './gridGeometry';
 import { GridTouchable } from './GridTouchable';
 import type { WeekPager } from './useWeekPager';
-import { useWeekContext } from './weekContext';
-import { useWeekBars } from './weekLayoutHooks';
+import { useWeekBars, useWeekGrid } from './weekLayoutHooks';
 import { WeekPages } from './WeekPages';
 
 const FOLDED_ROW_COUNT = 3;
@@ -31,7 +30,7 @@ const AllDayPage = memo(function AllDayPage({
   onFoldedChange,
 }: AllDayPageProps) {
   const { t } = useTranslation('week');
-  const { columns } = useWeekContext();
+  const { columns } = useWeekGrid(weekIndex);
   const bars = useWeekBars(weekIndex);
   const { visibleBars, hiddenCounts } = foldBars(bars, isFolded ? FOLDED_ROW_COUNT : Infinity);
 
@@ -55,7 +54,7 @@ const AllDayPage = memo(function AllDayPage({
   return (
     <>
       {visibleBars.map((bar) => (
-        <AllDayBar key={bar.key} bar={bar} />
+        <AllDayBar key={bar.key} bar={bar} columns={columns} />
       ))}
       {hiddenCounts.map(renderHiddenCount)}
     </>

@@ -8,7 +8,7 @@ import { formatDate } from '../../locales/formatting';
 import { colors, spacing } from '../../theme';
 import { GridTouchable } from './GridTouchable';
 import type { WeekPager } from './useWeekPager';
-import { useWeekContext } from './weekContext';
+import { useWeekGrid } from './weekLayoutHooks';
 import { WeekPages } from './WeekPages';
 
 const HEADER_HEIGHT = 50;
@@ -24,7 +24,7 @@ const DayHeadersPage = memo(function DayHeadersPage({
   onWidenColumn,
 }: Omit<DayHeadersProps, 'pager'> & { weekIndex: number }) {
   const { t } = useTranslation('week');
-  const { columns } = useWeekContext();
+  const { columns } = useWeekGrid(weekIndex);
   const today = useToday();
   const otherWeekdayStyle = columns.widenedColumn === null ? 'weekdayShort' : 'weekdayNarrow';
 

@@ -7,19 +7,24 @@ import { opacities, spacing } from '../../theme';
 import { planBlockContent } from './blockContent';
 import { ClippedText } from './ClippedText';
 import { ForecastBadge } from './ForecastBadge';
-import { getBlockFrame } from './gridGeometry';
+import { getBlockFrame, type DayColumns } from './gridGeometry';
 import { GridTouchable } from './GridTouchable';
 import { MemberInitials } from './MemberInitials';
 import { useOccurrenceAppearance } from './useOccurrenceAppearance';
-import { useWeekContext } from './weekContext';
 
-export function EventBlock({ block, isDragged }: { block: Block; isDragged: boolean }) {
+interface EventBlockProps {
+  block: Block;
+  columns: DayColumns;
+  isDragged: boolean;
+}
+
+export function EventBlock({ block, columns, isDragged }: EventBlockProps) {
   const { occurrence } = block;
   const { title, location } = occurrence.event;
   const { timeZone } = useHousehold();
   const { eventColors, members, forecast, buttonProps, surfaceStyle } =
     useOccurrenceAppearance(occurrence);
-  const frame = getBlockFrame(block, useWeekContext().columns);
+  const frame = getBlockFrame(block, columns);
   const content = planBlockContent(frame, {
     title,
     hasForecast: forecast !== undefined,

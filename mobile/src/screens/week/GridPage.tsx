@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { EventBlock } from './EventBlock';
 import { NowLine } from './NowLine';
-import { useWeekContext } from './weekContext';
-import { useWeekBlocks } from './weekLayoutHooks';
+import { useWeekGrid } from './weekLayoutHooks';
 
 interface GridPageProps {
   weekIndex: number;
@@ -14,10 +13,9 @@ interface GridPageProps {
 }
 
 export const GridPage = memo(function GridPage({ weekIndex, draggedOccurrenceId }: GridPageProps) {
-  const { columns } = useWeekContext();
+  const { blocks, columns } = useWeekGrid(weekIndex);
   const today = useToday();
   const dates = listDates(fromWeekIndex(weekIndex));
-  const blocks = useWeekBlocks(weekIndex);
   return (
     <>
       {dates.map((date, column) => (
@@ -26,14 +24,15 @@ export const GridPage = memo(function GridPage({ weekIndex, draggedOccurrenceId 
           style={[styles.column, columns.getFrame(column), date === today && styles.today]}
         />
       ))}
-      {dates.includes(today) && <NowLine />}
       {blocks.map((block) => (
         <EventBlock
           key={`${block.occurrence.id} ${block.date}`}
           block={block}
+          columns={columns}
           isDragged={block.occurrence.id === draggedOccurrenceId}
         />
       ))}
+      {dates.includes(today) && <NowLine columns={columns} />}
     </>
   );
 });

@@ -7,23 +7,20 @@ import { formatShortTime } from '../../locales/formatting';
 import { colors, spacing } from '../../theme';
 import { GRID_BOUNDS, GUTTER_WIDTH, HOUR_HEIGHT, HOUR_LINE_OFFSET } from './gridGeometry';
 import { GridTouchable } from './GridTouchable';
-import { useWeekContext } from './weekContext';
 
 interface HourRowsProps {
-  onPressSlot: (column: number, minutes: number) => void;
+  /** `x` is measured from the gutter's right edge. */
+  onPressSlot: (x: number, minutes: number) => void;
 }
 
 /** The labels and lines behind every page. A press that misses the blocks lands on a row. */
 export const HourRows = memo(function HourRows({ onPressSlot }: HourRowsProps) {
   const { t } = useTranslation('week');
-  const { columns } = useWeekContext();
   return listHourStarts(GRID_BOUNDS).map((minutes) => (
     <GridTouchable
       key={minutes}
       accessibilityHint={t('slotHint')}
-      onPress={({ nativeEvent }) =>
-        onPressSlot(columns.findColumn(nativeEvent.pageX - GUTTER_WIDTH), minutes)
-      }
+      onPress={({ nativeEvent }) => onPressSlot(nativeEvent.pageX - GUTTER_WIDTH, minutes)}
       style={styles.row}
     >
       <Text variant="footnote" color="secondary" scaling="fixed" style={styles.label}>

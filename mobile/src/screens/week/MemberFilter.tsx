@@ -1,6 +1,5 @@
 import { useRecords } from '@alcove/shared/react/syncHooks';
 import { sortByText } from '@alcove/shared/text/names';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { CalendarSyncRow } from '../calendarSync/CalendarSyncRow';
 import { useWeekContext } from './weekContext';
 
 /** As wide as an `Avatar`, so that the labels align. */
@@ -25,7 +25,6 @@ function LeadingIcon({ name }: { name: IconName }) {
 /** A toolbar button that opens the choice of whose events to show, and the way to Calendar sync. */
 export function MemberFilter({ onChange }: { onChange: (memberId: string | undefined) => void }) {
   const { t } = useTranslation('week', { keyPrefix: 'filter' });
-  const navigation = useNavigation();
   const { filteredMember } = useWeekContext();
   const members = sortByText(useRecords('member'), ({ displayName }) => displayName);
   const [isOpen, setIsOpen] = useState(false);
@@ -46,11 +45,6 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
         }}
       />
     );
-  }
-
-  function openCalendarSync() {
-    setIsOpen(false);
-    navigation.navigate('CalendarSync');
   }
 
   return (
@@ -79,11 +73,9 @@ export function MemberFilter({ onChange }: { onChange: (memberId: string | undef
             renderOption(id, displayName, <Avatar name={displayName} />),
           )}
           <View style={styles.separator} />
-          <Row
-            label={t('calendarSync')}
-            detail={t('calendarSyncDetail')}
+          <CalendarSyncRow
             leading={<LeadingIcon name="sync-outline" />}
-            onPress={openCalendarSync}
+            onPress={() => setIsOpen(false)}
           />
         </Sheet>
       )}

@@ -2,23 +2,18 @@ import { getWeekday } from '@alcove/shared/calendar/dates';
 import { useLocalNow } from '@alcove/shared/react/calendarHooks';
 import { StyleSheet, View } from 'react-native';
 import { colors, opacities, radii } from '../../theme';
-import { BLOCK_GAP, toGridY } from './gridGeometry';
-import { useWeekContext } from './weekContext';
+import { toGridY, type DayColumns } from './gridGeometry';
 
 const DOT_SIZE = 9;
 
-/** The lines run behind the blocks, so that they strike out no title. The dot stays in front. */
-export function NowLine() {
+export function NowLine({ columns }: { columns: DayColumns }) {
   const { date, minutes } = useLocalNow();
-  const { left, width } = useWeekContext().columns.getFrame(getWeekday(date) - 1);
+  const { left, width } = columns.getFrame(getWeekday(date) - 1);
   const top = toGridY(minutes);
   return (
     <>
       <View style={[styles.mark, styles.weekLine, { top }]} />
-      <View
-        testID="now-line"
-        style={[styles.mark, styles.todayLine, { top, left, width: width - BLOCK_GAP }]}
-      />
+      <View testID="now-line" style={[styles.mark, styles.todayLine, { top, left, width }]} />
       <View style={[styles.mark, styles.dot, { top, left: Math.max(left - DOT_SIZE / 2, 0) }]} />
     </>
   );
@@ -29,7 +24,6 @@ const styles = StyleSheet.create({
   weekLine: { width: '100%', height: StyleSheet.hairlineWidth, opacity: opacities.disabled },
   todayLine: { height: 2, marginTop: -1 },
   dot: {
-    zIndex: 1,
     width: DOT_SIZE,
     height: DOT_SIZE,
     marginTop: -DOT_SIZE / 2,

@@ -5,7 +5,7 @@ import type { Occurrence } from '@alcove/shared/calendar/occurrences';
 import type { EventTime } from '@alcove/shared/contract/events';
 import { useHousehold } from '@alcove/shared/react/syncHooks';
 import { selectionAsync } from 'expo-haptics';
-import { useCallback } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -21,7 +21,7 @@ import { useBlockDrag } from './useBlockDrag';
 import type { GridScroll } from './useGridScroll';
 import type { WeekPager } from './useWeekPager';
 import { useWeekContext } from './weekContext';
-import { useFilteredOccurrences, useWeekBlocks } from './weekLayoutHooks';
+import { useFilteredOccurrences, useWeekGrid } from './weekLayoutHooks';
 import { WeekPages } from './WeekPages';
 
 function EmptyWeekNotice({ weekIndex }: { weekIndex: number }) {
@@ -47,11 +47,10 @@ interface TimeGridProps extends Pick<ScrollViewProps, 'refreshControl'> {
 export function TimeGrid({ pager, scroll, refreshControl, onReschedule }: TimeGridProps) {
   const { t } = useTranslation('week');
   const { timeZone } = useHousehold();
-  const { columns, createEvent } = useWeekContext();
-  const { weekIndex, position } = pager;
+  const { createEvent } = useWeekContext();
+  const { weekIndex } = pager;
   const paddingBottom = useBottomInset() + sizes.floatingClearance;
-  const blocks = useWeekBlocks(weekIndex);
-  const layout = { week: fromWeekIndex(weekIndex), blocks, columns, timeZone };
+  const layout = { week: fromWeekIndex(weekIndex), ...useWeekGrid(weekIndex), timeZone };
   const { gesture, grab, time } = useBlockDrag(
     layout,
     scroll.controls,
@@ -59,14 +58,19 @@ export function TimeGrid({ pager, scroll, refreshControl, onReschedule }: TimeGr
       occurrence ? onReschedule(occurrence, droppedTime) : createEvent(droppedTime),
   );
 
-  // Reads `position` instead of `weekIndex`, so that paging does not render the hour rows again.
+  // The callback reads a ref, so that paging does not render the hour rows again.
+  const layoutRef = useRef(layout);
+  useLayoutEffect(() => {
+    layoutRef.current = layout;
+  });
   const createEventInSlot = useCallback(
-    (column: number, minutes: number) => {
-      const date = addDays(fromWeekIndex(Math.round(position.get())).firstDate, column);
+    (x: number, minutes: number) => {
+      const { week, columns } = layoutRef.current;
+      const date = addDays(week.firstDate, columns.findColumn(x));
       void selectionAsync();
       createEvent(createSlotTime({ date, minutes }, timeZone));
     },
-    [position, timeZone, createEvent],
+    [timeZone, createEvent],
   );
 
   return (

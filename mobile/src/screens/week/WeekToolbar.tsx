@@ -15,6 +15,7 @@ import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../locales/formatting';
 import { useServices } from '../../services/services';
 import { sizes, spacing } from '../../theme';
+import { useTimeZoneNote } from '../household/useTimeZoneNote';
 import type { WeekPager } from './useWeekPager';
 
 function describeMonths({ firstDate, lastDate }: DateRange): string {
@@ -41,6 +42,7 @@ export function WeekToolbar({
   const { DateTimePicker } = useServices();
   const [pickerDate, setPickerDate] = useState(defaultDate);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const timeZoneNote = useTimeZoneNote();
   const months = describeMonths(fromWeekIndex(weekIndex));
 
   function openPicker() {
@@ -57,13 +59,20 @@ export function WeekToolbar({
   return (
     <View style={styles.toolbar}>
       <Touchable
-        aria-label={`${t('goToDate')}, ${months}`}
+        aria-label={[t('goToDate'), months, timeZoneNote].filter(Boolean).join(', ')}
         onPress={openPicker}
         style={styles.months}
       >
-        <Text variant="heading" scaling="fixed" numberOfLines={1} style={styles.monthsText}>
-          {months}
-        </Text>
+        <View style={styles.monthsText}>
+          <Text variant="heading" scaling="fixed" numberOfLines={1}>
+            {months}
+          </Text>
+          {timeZoneNote ? (
+            <Text variant="footnote" color="secondary" scaling="fixed" numberOfLines={1}>
+              {timeZoneNote}
+            </Text>
+          ) : null}
+        </View>
         <Icon name="chevron-down" color="accent" size={sizes.smallIcon} />
       </Touchable>
       {children}

@@ -9,13 +9,14 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { FloatingButton } from '../../components/FloatingButton';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { colors, spacing } from '../../theme';
 import { ReconnectBanner } from '../calendarSync/ReconnectBanner';
 import { useCalendarRefresh } from '../calendarSync/useCalendarRefresh';
 import { useOccurrenceActions } from '../events/useOccurrenceActions';
 import { AllDayStrip } from './AllDayStrip';
 import { DayHeaders } from './DayHeaders';
-import { createDayColumns, GUTTER_WIDTH } from './gridGeometry';
+import { GUTTER_WIDTH } from './gridGeometry';
 import { MemberFilter } from './MemberFilter';
 import { TimeGrid } from './TimeGrid';
 import { TodayButton } from './TodayButton';
@@ -26,7 +27,8 @@ import { WeekContext, type WeekContextValue } from './weekContext';
 import { WeekToolbar } from './WeekToolbar';
 
 interface WeekViewProps {
-  deviceId: string;
+  /** The device whose temperature unit applies. */
+  deviceId?: string;
   /** The week and the time of day to open at. The default is now. */
   initialPosition?: LocalDateTime;
   highlightedOccurrenceId?: string;
@@ -41,7 +43,7 @@ export function WeekView({ deviceId, initialPosition, highlightedOccurrenceId }:
   const navigation = useNavigation();
   const { timeZone } = useHousehold();
   const today = useToday();
-  const tempUnit = useRecord('deviceSettings', deviceId)?.tempUnit ?? 'C';
+  const tempUnit = useTemperatureUnit(deviceId);
   const pageWidth = useWindowDimensions().width - GUTTER_WIDTH;
   const [initial] = useState(() => initialPosition ?? getLocalNow(timeZone));
   const [widenedColumn, setWidenedColumn] = useState<number | null>(null);
@@ -57,7 +59,8 @@ export function WeekView({ deviceId, initialPosition, highlightedOccurrenceId }:
   const defaultDate = isCurrentWeek ? today : fromWeekIndex(pager.weekIndex).firstDate;
   const context = useMemo<WeekContextValue>(
     () => ({
-      columns: createDayColumns(pageWidth, widenedColumn),
+      pageWidth,
+      widenedColumn,
       tempUnit,
       filteredMember,
       highlightedOccurrenceId,

@@ -31,14 +31,20 @@ export interface GridPoint {
 
 export type DayColumns = ReturnType<typeof createDayColumns>;
 
-export function createDayColumns(pageWidth: number, widenedColumn: number | null) {
-  const extraWeight = widenedColumn === null ? 0 : WIDENED_WEIGHT - 1;
-  const unitWidth = pageWidth / (DAYS_PER_WEEK + extraWeight);
-
-  function getLeft(column: number): number {
-    const isAfterWidened = widenedColumn !== null && column > widenedColumn;
-    return Math.round((column + (isAfterWidened ? extraWeight : 0)) * unitWidth);
-  }
+/** `dayWeights` are the relative widths of the days while none is widened. */
+export function createDayColumns(
+  pageWidth: number,
+  dayWeights: readonly number[],
+  widenedColumn: number | null,
+) {
+  const weights =
+    widenedColumn === null
+      ? dayWeights
+      : dayWeights.map((_, column) => (column === widenedColumn ? WIDENED_WEIGHT : 1));
+  const sumWeights = (columnCount: number) =>
+    weights.slice(0, columnCount).reduce((sum, weight) => sum + weight, 0);
+  const unitWidth = pageWidth / sumWeights(DAYS_PER_WEEK);
+  const getLeft = (column: number) => Math.round(sumWeights(column) * unitWidth);
 
   function getFrame(firstColumn: number, lastColumn = firstColumn) {
     return { left: getLeft(firstColumn), width: getLeft(lastColumn + 1) - getLeft(firstColumn) };

@@ -1,3 +1,4 @@
+import { useRecords } from '@alcove/shared/react/syncHooks';
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,16 +7,30 @@ import { IconButton } from '../../components/IconButton';
 import { colors, sizes } from '../../theme';
 import { useCalendarRefresh } from '../calendarSync/useCalendarRefresh';
 
-function WeekHeaderButtons({ deviceId }: { deviceId: string }) {
+function RefreshButton() {
   const { t } = useTranslation('week');
-  const navigation = useNavigation();
   const { isRefreshing, refreshCalendars } = useCalendarRefresh();
+  return isRefreshing ? (
+    <ActivityIndicator aria-label={t('refresh')} color={colors.text} style={styles.spinner} />
+  ) : (
+    <IconButton icon="refresh-outline" label={t('refresh')} onPress={refreshCalendars} />
+  );
+}
+
+function WeekHeaderButtons({ deviceId }: { deviceId?: string }) {
+  const { t } = useTranslation(['week', 'calendarSync']);
+  const navigation = useNavigation();
+  const hasConnections = useRecords('calendarConnection').length > 0;
   return (
     <View style={styles.buttons}>
-      {isRefreshing ? (
-        <ActivityIndicator aria-label={t('refresh')} color={colors.text} style={styles.spinner} />
+      {hasConnections ? (
+        <RefreshButton />
       ) : (
-        <IconButton icon="sync-outline" label={t('refresh')} onPress={refreshCalendars} />
+        <IconButton
+          icon="sync-outline"
+          label={t('calendarSync:title')}
+          onPress={() => navigation.navigate('CalendarSync')}
+        />
       )}
       <IconButton
         icon="search-outline"
@@ -26,7 +41,7 @@ function WeekHeaderButtons({ deviceId }: { deviceId: string }) {
   );
 }
 
-export function useWeekHeaderButtons(deviceId: string): void {
+export function useWeekHeaderButtons(deviceId?: string): void {
   const navigation = useNavigation();
   useLayoutEffect(() => {
     navigation.setOptions({ headerRight: () => <WeekHeaderButtons deviceId={deviceId} /> });

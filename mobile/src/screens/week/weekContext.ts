@@ -3,11 +3,11 @@ import type { DeviceSettings } from '@alcove/shared/contract/devices';
 import type { EventTime } from '@alcove/shared/contract/events';
 import type { RecordOf } from '@alcove/shared/contract/resources';
 import { createContext, use } from 'react';
-import type { DayColumns } from './gridGeometry';
 
 /** What every page of the week view shares. Paging does not change it. */
 export interface WeekContextValue {
-  columns: DayColumns;
+  pageWidth: number;
+  widenedColumn: number | null;
   tempUnit: DeviceSettings['tempUnit'];
   /** When set, only this member's events are shown. */
   filteredMember?: RecordOf<'member'>;

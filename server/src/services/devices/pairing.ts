@@ -1,3 +1,4 @@
+import { getDefaultTemperatureUnit } from '@alcove/shared/calendar/weather';
 import type { DeviceSettings } from '@alcove/shared/contract/devices';
 import { ApiError, assertFeature } from '@alcove/shared/contract/errors';
 import type { RecordOf } from '@alcove/shared/contract/resources';
@@ -11,7 +12,6 @@ import type { Services } from '../services';
 export const UNKNOWN_CODE_ERROR = 'pairing_code_unknown';
 
 const DEFAULT_NAMES = { frame: 'Photo frame', calendar: 'Family calendar' };
-const FAHRENHEIT_COUNTRIES = ['US', 'BS', 'BZ', 'KY', 'PR', 'PW'];
 
 function createDefaultSettings(country: string | null | undefined): DeviceSettings {
   return {
@@ -21,7 +21,7 @@ function createDefaultSettings(country: string | null | undefined): DeviceSettin
     sleepTo: null,
     wakeWord: false,
     volume: 60,
-    tempUnit: FAHRENHEIT_COUNTRIES.includes(country ?? '') ? 'F' : 'C',
+    tempUnit: getDefaultTemperatureUnit(country),
   };
 }
 

@@ -1,11 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FormGroup } from '../../components/FormGroup';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { FormGroup } from './FormGroup';
 
-export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
+interface ChipGroupProps {
+  label: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+export function ChipGroup({ label, hint, children }: ChipGroupProps) {
   return (
-    <FormGroup label={label}>
+    <FormGroup label={label} hint={hint}>
       <View role="group" aria-label={label} style={styles.chips}>
         {children}
       </View>
