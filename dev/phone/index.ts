@@ -2,6 +2,7 @@ import type { Subscription } from '@alcove/shared/contract/tiers';
 import '@expo/metro-runtime';
 import { registerApp } from '@alcove/mobile/App';
 import { SESSION_STORAGE_KEY } from '@alcove/mobile/store/sessionStore';
+import { preventScrollAfterLongPress } from './preventScrollAfterLongPress';
 import { createBrowserServices } from './services/browserServices';
 import { storeLocalSubscription } from './services/localBilling';
 
@@ -23,4 +24,5 @@ addEventListener('message', ({ data }: MessageEvent<{ subscription?: Subscriptio
   if (data?.subscription) void storeLocalSubscription(services.keyValueStorage, data.subscription);
 });
 
+preventScrollAfterLongPress();
 registerApp(services);
