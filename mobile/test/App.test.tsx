@@ -1,3 +1,4 @@
+import { CopyCache } from '@alcove/shared/sync/CopyCache';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../src/navigation/navigationRef';
 import { listNativeFaults } from './support/nativeFaults';
@@ -27,6 +28,7 @@ const ROUTES = {
   WeekOverview: [{ deviceId: 'calendar', date: TODAY }, 'School trip'],
   EventSearch: [{ deviceId: 'calendar' }],
   EventEditor: [{ occurrenceId: 'dentist', date: TODAY }, 'Dentist'],
+  CategoriesOverview: [undefined, 'Health'],
   CategoryEditor: [{ categoryId: 'health' }, 'Health'],
   CalendarSync: [undefined, 'Oakwood School'],
   CalendarConnection: [{ connectionId: 'school' }, 'Term dates'],
@@ -84,6 +86,24 @@ test('offline, the week opens from the stored copy', async () => {
   await renderApp({ responses: new Map() });
   await pressButton(/Kitchen/);
   expectScreenToWork('School trip');
+});
+
+test('an editor opened while the cache loads shows the last day of the whole series', async () => {
+  const { readRemainingRecords } = CopyCache.prototype;
+  let resumeLoading;
+  jest
+    .spyOn(CopyCache.prototype, 'readRemainingRecords')
+    .mockImplementationOnce(async function (onPage) {
+      await new Promise((resolve) => (resumeLoading = resolve));
+      await readRemainingRecords.call(this, onPage);
+    });
+  await renderApp();
+  await openRoute('EventEditor', { occurrenceId: `swim_${TODAY}`, date: TODAY });
+
+  resumeLoading();
+  await flushUpdates();
+
+  expectScreenToWork(/Jun 30/);
 });
 
 test('ROUTES lists every route of the household navigator', async () => {

@@ -2,10 +2,11 @@ import { hasFeature } from '@alcove/shared/contract/tiers';
 import { useRecord, useTier } from '@alcove/shared/react/syncHooks';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useCloseScreenWhen } from '../hooks/useCloseScreenWhen';
-import { colors, spacing, typography } from '../theme';
+import { colors, sizes, spacing, typography } from '../theme';
 import { DEVICE_TABS } from './deviceTabs';
 import { openPaywall } from './navigationRef';
 import { renderScreenLayout } from './screenLayout';
@@ -13,6 +14,8 @@ import { HEADER_OPTIONS } from './screenOptions';
 import type { DeviceTabParamList, StackScreenProps } from './types';
 
 const TAB_BAR_HEIGHT = 56;
+/** The header leaves space for one button on each side, while Week has two. */
+const HEADER_BUTTONS_WIDTH = 2 * sizes.touchTarget;
 
 const Tabs = createBottomTabNavigator<DeviceTabParamList>();
 
@@ -22,6 +25,7 @@ export function DeviceHomeNavigator({ route }: StackScreenProps<'DeviceHome'>) {
   const device = useRecord('device', deviceId);
   const tier = useTier();
   const insets = useSafeAreaInsets();
+  const titleWidth = useWindowDimensions().width - 2 * HEADER_BUTTONS_WIDTH;
   useCloseScreenWhen(!device);
   if (!device) return null;
 
@@ -32,6 +36,7 @@ export function DeviceHomeNavigator({ route }: StackScreenProps<'DeviceHome'>) {
       screenOptions={{
         ...HEADER_OPTIONS,
         headerTitle: device.name,
+        headerTitleContainerStyle: { maxWidth: titleWidth, marginHorizontal: 0 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: false,

@@ -45,6 +45,7 @@ const DENTIST = {
   memberIds: ['sam'],
   repeat: null,
 };
+const SWIM = { title: 'Swim', time: { allDay: true, start: TODAY, end: TODAY }, external: null };
 
 /** Parses `data`, so that a change to the contract fails here instead of in a screen. */
 function createRecord(resource, id: string, data: object) {
@@ -68,6 +69,13 @@ const RECORDS = [
     title: 'School trip',
     time: { allDay: true, start: TODAY, end: TODAY },
     external: { connectionId: 'school', calendarId: 'terms', url: 'https://example.com/trip' },
+  }),
+  createRecord('event', 'swim', { ...SWIM, repeat: { frequency: 'weekly', until: '2027-05-31' } }),
+  createRecord('event', 'swim_from_2027-06-02', {
+    ...SWIM,
+    seriesId: 'swim',
+    time: { allDay: true, start: '2027-06-02', end: '2027-06-02' },
+    repeat: { frequency: 'weekly', until: '2027-06-30' },
   }),
   createRecord('list', 'shopping', { name: 'Groceries', kind: 'shopping' }),
   createRecord('listItem', 'milk', { listId: 'shopping', text: 'Milk', position: 'a0' }),

@@ -23,12 +23,14 @@ export function MemberChoresCard({
         <View>
           <View style={styles.header}>
             <Avatar name={member.displayName} />
-            <Text role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
-              {member.displayName}
-            </Text>
-            <Text aria-live="polite" variant="calloutStrong" color="accent">
-              {t('total', { earned: earnedPoints, count: possiblePoints })}
-            </Text>
+            <View style={styles.summary}>
+              <Text role="heading" variant="heading" numberOfLines={1} style={styles.name}>
+                {member.displayName}
+              </Text>
+              <Text aria-live="polite" variant="calloutStrong" color="accent">
+                {t('total', { earned: earnedPoints, count: possiblePoints })}
+              </Text>
+            </View>
           </View>
           <View aria-hidden style={styles.weekdays}>
             {rows[0]?.cells.map(({ date }) => (
@@ -56,5 +58,13 @@ export function MemberChoresCard({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.inset },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  name: { flexGrow: 1, maxWidth: '100%' },
   weekdays: { flexDirection: 'row', paddingHorizontal: spacing.xxs, paddingBottom: spacing.sm },
 });

@@ -1,3 +1,5 @@
+import { toWeekIndex } from '@alcove/shared/calendar/dates';
+import { getCoveredDates } from '@alcove/shared/calendar/eventTimes';
 import type { Occurrence } from '@alcove/shared/calendar/occurrences';
 import { getChangedFields } from '@alcove/shared/contract/changedFields';
 import type { EventDetails } from '@alcove/shared/contract/events';
@@ -13,6 +15,7 @@ import { TextField } from '../../components/TextField';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useEditorScreen } from '../../hooks/useEditorScreen';
 import { useSubmitChanges } from '../../hooks/useSubmitChanges';
+import { formatDate } from '../../locales/formatting';
 import { dismissToast, dismissToastByMessage, showToast } from '../../store/toastStore';
 import { CategorySection } from './CategorySection';
 import { createEventFormSchema } from './eventFormSchema';
@@ -56,7 +59,14 @@ export function EventForm({ initialDetails, occurrence, draftId, proposedFields 
 
   function createEvent(fields: EventDetails) {
     const id = draftId ?? createId();
-    return submitChanges([{ resource: 'event', id, action: 'create', fields }]);
+    const date = getCoveredDates(fields.time, timeZone).firstDate;
+    const initialDate = getCoveredDates(initialDetails.time, timeZone).firstDate;
+    // An event in another week is not visible after saving.
+    const undoMessage =
+      toWeekIndex(date) === toWeekIndex(initialDate)
+        ? undefined
+        : t('added', { name: fields.title, date: formatDate(date, 'short') });
+    return submitChanges([{ resource: 'event', id, action: 'create', fields }], { undoMessage });
   }
 
   /** An update of an event that was deleted meanwhile would be lost without a message. */
