@@ -196,3 +196,30 @@ test('the "Not saved yet" message closes with the editor', async ({ owner, openW
   await expect(phone.getByLabel('Title')).toBeHidden();
   expect(await message.count()).toBe(0);
 });
+
+test('saving a new event in another week names its date', async ({ owner, openWeek }) => {
+  const phone = await openWeek(owner);
+  await pressButton(phone, 'New event');
+  await phone.getByLabel('Title').fill('Dentist');
+  await pickValue(phone, 'Start date', '2026-02-03');
+
+  await pressButton(phone, 'Save');
+
+  await expect(phone.getByRole('alert').first()).toContainText('Added “Dentist” on Tue, Feb 3');
+});
+
+test('swapping the weekday of a repeat keeps its deleted week', async ({ owner, openWeek }) => {
+  await createEvent(owner, 'Swim', WEDNESDAY, '14:00-15:00', { repeat: { frequency: 'weekly' } });
+  await owner.submitChanges(
+    createCalendarView(await owner.pullRecords()).buildDeletion('2026-01-14', 'this'),
+  );
+  const phone = await openWeek(owner);
+  await getEventBlock(phone, 'Swim').click();
+
+  await phone.getByRole('checkbox', { name: 'Thursday' }).click();
+  await phone.getByRole('checkbox', { name: 'Wednesday' }).click();
+  await pressButton(phone, 'Save');
+  await pressButton(phone, 'All events');
+
+  await expect.poll(() => describeJanuary(owner)).toEqual(['08 14:00 Swim', '22 14:00 Swim']);
+});

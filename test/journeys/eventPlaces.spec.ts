@@ -65,3 +65,16 @@ test('a location saved offline gets its town on reconnecting', async ({ owner, o
 
   await expect.poll(async () => (await readLocation(owner))?.place?.name).toBe('Springfield, IL');
 });
+
+test('the home town can be set from Household', async ({ owner, openPhone }) => {
+  const phone = await openPhone(owner.session);
+  await pressButton(phone, 'Household');
+
+  await pressButton(phone, /^Home town/);
+  await phone.getByRole('textbox', { name: 'Town' }).fill('duluth');
+  await pressButton(phone, 'Duluth, MN');
+
+  await expect
+    .poll(async () => (await owner.pullRecords()).list('household')[0].homePlace?.name)
+    .toBe('Duluth, MN');
+});

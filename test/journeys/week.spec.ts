@@ -1,5 +1,5 @@
 import { parseEventTime } from '@alcove/dev/eventTime';
-import { createOwner } from '@alcove/dev/server/accounts';
+import { createOwner, createPairedDevice } from '@alcove/dev/server/accounts';
 import { swipeWeek } from '@alcove/dev/swipeWeek';
 import { writeRecords } from '@alcove/server/services/records/writeRecords';
 import { addDays } from '@alcove/shared/calendar/dates';
@@ -195,4 +195,55 @@ test('search finds an event by its place and jumps to it', async ({ owner, openW
   await pressButton(phone, /^Quiz/);
 
   await expect(getEventBlock(phone, 'Quiz, Friday, June 12')).toBeInViewport();
+});
+
+test('overlapping events get the width for a word', async ({ owner, openWeek }) => {
+  await createEvent(owner, 'Chess', WEDNESDAY, '14:00-15:00');
+  await createEvent(owner, 'Swim', WEDNESDAY, '14:00-15:00');
+
+  const phone = await openWeek(owner);
+
+  expect((await getBox(getEventBlock(phone, 'Chess'))).width).toBeGreaterThan(40);
+});
+
+test('a tap finds its day among columns of unequal width', async ({ owner, openWeek }) => {
+  await createEvent(owner, 'Chess', '2026-01-12', '14:00-15:00');
+  await createEvent(owner, 'Swim', '2026-01-12', '14:00-15:00');
+  const phone = await openWeek(owner);
+  await pressButton(phone, 'Next week');
+
+  await tapSlot(phone, 'Tuesday', '3 PM');
+
+  await expect(phone.getByRole('button', { name: 'Start date' })).toHaveText('Tue, Jan 13');
+});
+
+test("a phone in another zone names the household's zone", async ({ owner, openWeek }) => {
+  const phone = await openWeek(owner);
+  await expect(phone.getByText('New York time')).toBeVisible();
+});
+
+test('a long device name stays clear of the header buttons', async ({
+  server,
+  owner,
+  openPhone,
+}) => {
+  const name = 'Kitchen by the back garden door';
+  await createPairedDevice(server, owner, 'calendar', name);
+  const phone = await openPhone(owner.session, { viewport: { width: 320, height: 568 } });
+
+  await openDeviceTab(phone, name, 'Week');
+
+  const title = await getBox(phone.getByRole('heading', { name }));
+  const button = await getBox(phone.getByRole('button', { name: 'Calendar sync' }));
+  expect(title.x + title.width).toBeLessThanOrEqual(button.x);
+});
+
+test('a household without a device opens its week from Devices', async ({ owner, openPhone }) => {
+  const phone = await openPhone(owner.session);
+  await expect(phone.getByText('No devices yet – add one')).toBeVisible();
+  await expectNoSeriousViolations(phone);
+
+  await pressButton(phone, 'Week');
+
+  await expect(phone.getByText('Nothing planned')).toBeVisible();
 });

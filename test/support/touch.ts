@@ -12,15 +12,18 @@ export async function startTouch(page: Page, origin: Point) {
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await dispatchTouch('touchStart', [origin]);
+  const start = dispatchTouch('touchStart', [origin]);
 
   return {
     async moveAndRelease({ x = 0, y = 0 }: Partial<Point>): Promise<void> {
-      for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
-        const fraction = step / MOVE_STEP_COUNT;
-        await dispatchTouch('touchMove', [{ x: origin.x + x * fraction, y: origin.y + y * fraction }]);
-      }
-      await dispatchTouch('touchEnd', []);
+      // Sent without waiting, because a pause between events would turn a swipe into a long press.
+      const moves = Array.from({ length: MOVE_STEP_COUNT }, (_, index) => {
+        const fraction = (index + 1) / MOVE_STEP_COUNT;
+        return dispatchTouch('touchMove', [
+          { x: origin.x + x * fraction, y: origin.y + y * fraction },
+        ]);
+      });
+      await Promise.all([start, ...moves, dispatchTouch('touchEnd', [])]);
     },
   };
 }

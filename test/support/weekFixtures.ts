@@ -15,7 +15,7 @@ export const test = base.extend<{
     provide(async (account, now = NOW) => {
       await createPairedDevice(server, account, 'calendar', 'Kitchen');
       // The phone is a day ahead of the household, whose zone must still rule.
-      const phone = await openPhone(account.session, { timezoneId: 'Asia/Tokyo' });
+      const phone = await openPhone(account.session, { timezoneId: 'Asia/Tokyo', hasTouch: true });
       await phone.clock.setSystemTime(now);
       await openDeviceTab(phone, 'Kitchen', 'Week');
       return phone;
