@@ -28,8 +28,9 @@ export default defineConfig(
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      // TypeScript already checks these.
+      // TypeScript already checks this.
       'import/namespace': 'off',
+      'import/no-unresolved': ['error', { ignore: ['^virtual:'] }],
     },
   },
   { files: ['**/*.{ts,tsx}'], extends: [typescriptConfigs.recommended] },

@@ -62,8 +62,10 @@ const phone = {
   eventCount: (await family.owner.pullRecords()).list('event').length,
   queue: await captureQueue(family.owner),
 };
-const dumpFile = join(outputDirectory, 'database.sql');
-await execa('pg_dump', ['--no-owner', '--exclude-schema=pgboss', '--file', dumpFile, DATABASE_URL]);
+const dump = await execa('pg_dump', ['--no-owner', '--exclude-schema=pgboss', DATABASE_URL]);
+// Older versions of psql do not know these commands.
+const portableDump = dump.stdout.replace(/^\\(un)?restrict .*$/gm, '');
+await writeFile(join(outputDirectory, 'database.sql'), portableDump);
 await cp(MEDIA_DIRECTORY, join(outputDirectory, 'media'), { recursive: true });
 await writeFile(join(outputDirectory, 'phone.json'), JSON.stringify(phone, null, 2));
 await server.close();
