@@ -57,7 +57,7 @@ export type UploadQuery = z.output<typeof uploadMediaEndpoint.query>;
 export type UploadState = z.infer<typeof uploadMediaEndpoint.response>;
 
 export const cancelUploadEndpoint = defineEndpoint({
-  summary: "Discard the parts of the caller's unfinished upload.",
+  summary: "Discard the caller's upload, with its video or photo if it has finished.",
   method: 'delete',
   path: '/media/upload/:id',
   roles: MEMBER_ROLES,

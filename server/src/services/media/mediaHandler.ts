@@ -1,4 +1,5 @@
 import type { MediaRow } from '../../models/media';
+import type { RecordWriter } from '../records/RecordWriter';
 import type { Services } from '../services';
 
 /** A media row that has not been released. */
@@ -15,6 +16,8 @@ export interface MediaHandler {
    * retries before that commit. Throwing a 4xx refuses the upload and discards its parts.
    */
   acceptUpload(services: Services, upload: HouseholdMedia, targetIds: string[]): Promise<void>;
+  /** Deletes what `acceptUpload` created, which releases the media. */
+  deleteRecords(writer: RecordWriter, mediaId: string): Promise<void>;
   isShownOnDevice(
     services: Services,
     upload: HouseholdMedia,

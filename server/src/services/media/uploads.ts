@@ -85,13 +85,12 @@ export async function receiveUpload(
   return { mediaUrl, status, receivedBytes: upload.receivedBytes };
 }
 
+/** Also reverts a committed upload, because the last part can overtake the cancellation. */
 export function cancelUpload(services: Services, caller: HouseholdCaller, mediaId: string) {
   // The household's lock orders this against `commitUpload`.
   return writeRecords(services, { householdId: caller.householdId }, async (writer) => {
-    const { status } = await getOwnUpload(writer.transaction, caller, mediaId);
-    if (status !== 'uploading') {
-      throw new ApiError(409, 'upload_finished', `media ${mediaId} is already ${status}`);
-    }
-    await releaseMedia(writer, [mediaId]);
+    const { kind, status } = await getOwnUpload(writer.transaction, caller, mediaId);
+    if (status === 'uploading') await releaseMedia(writer, [mediaId]);
+    else await MEDIA_HANDLERS[kind].deleteRecords(writer, mediaId);
   });
 }

@@ -10,7 +10,7 @@ import { findMedia } from '../media/mediaRows';
 import type { MediaStore } from '../media/mediaStore';
 import { readUpload } from '../media/uploadParts';
 import { readRecord } from '../records/readRecords';
-import { insertPhoto } from './photoChanges';
+import { deletePhoto, insertPhoto } from './photoChanges';
 import { getPhoto } from './photoQueries';
 import { renderPhoto } from './renderPhoto';
 
@@ -54,6 +54,8 @@ export const photoHandler: MediaHandler = {
     }
     await mediaStore.deletePrefix(getPartPrefix(id));
   },
+
+  deleteRecords: deletePhoto,
 
   async isShownOnDevice({ database }, { id, householdId }, deviceId, fileName) {
     // The original can hold a location, and no frame needs it.

@@ -57,6 +57,11 @@ export const videoHandler: MediaHandler = {
     services.jobQueue.wakeWorkers(PREPARE_VIDEO_QUEUE);
   },
 
+  async deleteRecords(writer, mediaId) {
+    const videos = await writer.list('video', { field: 'mediaId', values: [mediaId] });
+    await writer.apply(videos.map(({ id }) => ({ resource: 'video', id, action: 'delete' })));
+  },
+
   async isShownOnDevice({ database }, { id, householdId }, deviceId) {
     const video = await readRecord(database, householdId, 'video', getVideoId(id, deviceId));
     return video !== undefined;
