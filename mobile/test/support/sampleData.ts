@@ -87,7 +87,7 @@ const RECORDS = [
     coverPhotoId: 'beach',
     photoVersion: 1,
   }),
-  createRecord('photoCaption', 'beach', { text: 'Beach day' }),
+  createRecord('photoCaption', 'beach', { text: 'Beach day', deviceIds: ['frame'] }),
   createRecord('video', 'clip', {
     deviceId: 'frame',
     mediaId: UUID,
