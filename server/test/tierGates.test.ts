@@ -172,7 +172,7 @@ async function createFullHousehold() {
     videoId: (await sendVideo(owner, frame.id, clip)).id,
     connectionId: await connectAccount(owner, LINK_ACCOUNT),
     calendarName: (await getConnection(owner)).calendars[0].name,
-    proposalId: (await assistant.sendMessage('buy milk')).reply.proposals[0].id,
+    proposalId: (await assistant.sendMessage('buy milk')).reply.proposedAction.cards[0].id,
   };
 }
 
