@@ -72,9 +72,14 @@ export function UploadProvider({ children }: { children: ReactNode }) {
     const unsubscribeFromMessages = client.subscribeToMessages(({ type }) => {
       if (type === 'ready') queue.resume();
     });
+    // The socket can outlive a short outage.
+    const unsubscribeFromStatus = client.status.subscribe((status, previousStatus) => {
+      if (previousStatus.isOffline && !status.isOffline) queue.resume();
+    });
     const stopCancelling = cancelOrphanedUploads(queue, client, showCancellation);
     return () => {
       unsubscribeFromMessages();
+      unsubscribeFromStatus();
       stopCancelling();
       queue.stop();
       // A signed-out user's uploads wait for the next sign-in; a former member's are erased.

@@ -49,7 +49,7 @@ export function PhotoGridScreen({ navigation, route }: StackScreenProps<'PhotoGr
     <>
       {photoCount > 0 && (
         <View style={styles.summary}>
-          <Text variant="callout" color="secondary" style={styles.count}>
+          <Text variant="hint" color="secondary" style={styles.count}>
             {t('photoCount', { count: photoCount })}
           </Text>
           <Button

@@ -42,9 +42,9 @@ export function SeekBar({ positionSec, durationSec, disabled, onSeek }: SeekBarP
         tapToSeek
         value={shownSec}
         onValueChange={setDraftSec}
-        minimumTrackTintColor={colors.accent}
+        minimumTrackTintColor={disabled ? colors.control : colors.accent}
         maximumTrackTintColor={colors.control}
-        thumbTintColor={colors.text}
+        thumbTintColor={disabled ? colors.control : colors.text}
         style={styles.slider}
       />
       <View style={styles.times}>

@@ -27,6 +27,17 @@ interface VideoCardProps {
   children?: ReactNode;
 }
 
+function StateLabel({ icon, color, text }: CardState) {
+  return (
+    <View style={styles.state}>
+      <Icon name={icon} color={color} size={sizes.smallIcon} />
+      <Text variant="hint" color={color} style={styles.labels}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /** The layout that an upload and the video that it becomes share. */
 export function VideoCard({
   title,
@@ -39,6 +50,7 @@ export function VideoCard({
   children,
 }: VideoCardProps) {
   const { t } = useTranslation('videos');
+  const isFailure = state.color === 'danger';
   return (
     <View role="group" aria-label={title} style={styles.card}>
       <View style={styles.summary}>
@@ -67,7 +79,7 @@ export function VideoCard({
         <View style={styles.labels}>
           <View style={styles.heading}>
             <View style={styles.labels}>
-              <Text variant="bodyStrong" numberOfLines={1}>
+              <Text variant="bodyStrong" numberOfLines={2}>
                 {title}
               </Text>
               <Text variant="hint" color="secondary">
@@ -76,14 +88,11 @@ export function VideoCard({
             </View>
             <IconButton color="secondary" style={styles.removal} {...removal} />
           </View>
-          <View style={styles.state}>
-            <Icon name={state.icon} color={state.color} size={sizes.smallIcon} />
-            <Text variant="hint" color={state.color} style={styles.labels}>
-              {state.text}
-            </Text>
-          </View>
+          {!isFailure && <StateLabel {...state} />}
         </View>
       </View>
+      {/* A failure's reason is a sentence or two, and needs the card's full width. */}
+      {isFailure && <StateLabel {...state} />}
       {children}
     </View>
   );
@@ -124,8 +133,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
     pointerEvents: 'none',
   },
-  heading: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flexDirection: 'row', alignItems: 'flex-start' },
   labels: { flex: 1, gap: spacing.xxs },
-  removal: { marginRight: -spacing.sm },
+  removal: { marginTop: -spacing.sm, marginRight: -CARD_GAP },
   state: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
 });
