@@ -142,6 +142,19 @@ test('a message that the model refuses is kept and can be resent', async ({ phon
   await expect(phone.getByText('why is the sky blue')).toHaveCount(1);
 });
 
+test('an unanswered message is still there after leaving the device', async ({
+  phone,
+  standIns,
+}) => {
+  standIns.languageModel.setScript('refuses');
+  await sendText(phone, 'why is the sky blue');
+  await expect(phone.getByText('Assistant unavailable, try again')).toBeVisible();
+  standIns.languageModel.setScript('cannot help');
+  await pressButton(phone, 'Back');
+  await openDeviceTab(phone, 'Hallway', 'Assistant');
+  await expect(phone.getByText('why is the sky blue')).toBeVisible();
+});
+
 test('Stop ends the wait for a reply', async ({ phone, standIns }) => {
   standIns.languageModel.setScript('never replies');
   await sendText(phone, 'why is the sky blue');

@@ -3,10 +3,9 @@ import type { AssistantMessage } from '@alcove/shared/contract/assistant';
 import { useRecord } from '@alcove/shared/react/syncHooks';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text';
 import { useSessionStore } from '../../store/sessionStore';
 import { spacing } from '../../theme';
-import { ReplyBubble, RequestBubble } from './Bubble';
+import { ReplyBubble, ReplyLine, RequestBubble } from './Bubble';
 import { DateSeparator } from './DateSeparator';
 import { ProposalCard } from './ProposalCard';
 
@@ -42,9 +41,7 @@ export const MessageRow = memo(function MessageRow({
       {lines.length > 0 && (
         <ReplyBubble>
           {lines.map((line, index) => (
-            <Text key={index} selectable variant="callout">
-              {line}
-            </Text>
+            <ReplyLine key={index} text={line} />
           ))}
         </ReplyBubble>
       )}

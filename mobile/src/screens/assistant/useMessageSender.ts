@@ -7,6 +7,7 @@ import { openPaywallForError, useApi } from '../../api/ApiProvider';
 import { describeError } from '../../api/describeError';
 import { localeSettings } from '../../locales/formatting';
 import { useSessionStore } from '../../store/sessionStore';
+import { dismissToast } from '../../store/toastStore';
 import { useHistoryCache } from './useHistory';
 import { useProposalDecision } from './useProposalDecision';
 import { useUnansweredMessages, type UnansweredMessage } from './useUnansweredMessages';
@@ -31,6 +32,8 @@ export function useMessageSender(deviceId: string) {
   const { unansweredMessages, replaceUnanswered } = useUnansweredMessages(deviceId);
 
   async function sendMessage(text: string, id = createId()): Promise<SpokenResponse> {
+    // A toast would cover the buttons of the reply's card.
+    dismissToast();
     const request = new AbortController();
     replaceUnanswered(id, { id, text, request });
     try {

@@ -1,4 +1,3 @@
-import { DEFAULT_LISTS } from '@alcove/shared/assistant/defaultLists';
 import {
   getTargetDates,
   isActionOutdated,
