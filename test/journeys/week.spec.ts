@@ -222,6 +222,12 @@ test("a phone in another zone names the household's zone", async ({ owner, openW
   await expect(phone.getByText('New York time')).toBeVisible();
 });
 
+test("a phone in the household's zone names no zone", async ({ owner, openPhone }) => {
+  const phone = await openPhone(owner.session);
+  await pressButton(phone, 'Week');
+  await expect(phone.getByRole('button', { name: 'Go to date' })).not.toContainText('time');
+});
+
 test('a long device name stays clear of the header buttons', async ({
   server,
   owner,

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const MOVE_STEP_COUNT = 10;
+const MOVE_STEP_COUNT = 6;
 
 interface Point {
   x: number;
@@ -16,14 +16,16 @@ export async function startTouch(page: Page, origin: Point) {
 
   return {
     async moveAndRelease({ x = 0, y = 0 }: Partial<Point>): Promise<void> {
-      // Sent without waiting, because a pause between events would turn a swipe into a long press.
-      const moves = Array.from({ length: MOVE_STEP_COUNT }, (_, index) => {
-        const fraction = (index + 1) / MOVE_STEP_COUNT;
+      const moveToStep = (step: number) => {
+        const fraction = step / MOVE_STEP_COUNT;
         return dispatchTouch('touchMove', [
           { x: origin.x + x * fraction, y: origin.y + y * fraction },
         ]);
-      });
-      await Promise.all([start, ...moves, dispatchTouch('touchEnd', [])]);
+      };
+      // A pause before the first move would turn a swipe into a long press.
+      await Promise.all([start, moveToStep(1)]);
+      for (let step = 2; step <= MOVE_STEP_COUNT; step += 1) await moveToStep(step);
+      await dispatchTouch('touchEnd', []);
     },
   };
 }

@@ -41,7 +41,7 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
-@container (width < 6rem) {
+@container (width < 5.6rem) {
   .blockContent {
     margin-left: 0.2rem;
     font-size: 0.8rem;
@@ -59,7 +59,7 @@
   }
   .blockTitle {
     display: inline-block;
-    max-width: calc(100% - 0.2rem);
+    max-width: 100%;
     margin-right: 0.4rem;
     vertical-align: top;
     white-space: nowrap;

@@ -12,7 +12,7 @@ export function useTimeZoneNote(): string | undefined {
   const matchesPhone = useClockSelector((nowMs) => {
     const now = new Date(nowMs);
     const phoneMinutes = now.getHours() * MINUTES_PER_HOUR + now.getMinutes();
-    return toLocalDateTime(nowMs, timeZone).minutes === phoneMinutes;
+    return Math.floor(toLocalDateTime(nowMs, timeZone).minutes) === phoneMinutes;
   });
   return matchesPhone ? undefined : t('timeZoneNote', { city: getTimeZoneCity(timeZone) });
 }
