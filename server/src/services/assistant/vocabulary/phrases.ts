@@ -8,6 +8,7 @@ export const OPENER = defineTerms(`
   hey, hi, hello, ok, okay, so, oh, well(?![ -](?:child|visit|check|baby)), alright, yeah, also, and,
   then, now, just, like, quick(?:ly| question), kindly, maybe, btw, fyi, i think, looks like, go ahead and,
   (?:can|could|will|would) (?:you|u|ya|someone|somebody)(?: mind)?, i (?:need|want|would like) you to, i'?d like you to,
+  ugh, omg, yay, wow, (?:sorry,? )?(?:i )?(?:almost )?forgot(?=,), (?!i )\\w+ (?:said|says)(?: that)?,
   help me(?: to)?, be sure to, do me a favou?r and, is it possible to, i was wondering if you could`);
 
 /** Adds nothing when a command verb follows. */
@@ -98,7 +99,7 @@ export const FOREIGN_COMMAND = defineTerms(`
 
 /** Subjects that other assistants handle. */
 export const FOREIGN_TOPIC = defineTerms(`
-  weather, forecast, temperature, rain(?:ing|y)?, snow(?:ing)?(?! day), sunny, umbrella, sunset, sunrise, moon, news,
+  weather, forecast, temperature, rain(?:s|ing|y)?, snow(?:s|ing)?(?! day), sunny, umbrella, sunset, sunrise, moon, news,
   headlines?, stocks?, exchange rate, prices?, traffic, directions, trains?, e-?mails?, inbox, contacts?,
   phone number, play ?lists?, songs?, music, albums?, radio, podcasts?, audio ?books?, volume, lights?,
   lamps?, thermostat, heating, air conditioning, plugs?, sockets?, favou?rites, facebook, twitter, instagram, jokes?, recipes?, scores?, time ?zone, world, near (?:me|by|here),

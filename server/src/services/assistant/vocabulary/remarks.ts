@@ -1,3 +1,4 @@
+import { EVENT_NOUN } from './events';
 import { defineTerms } from './terms';
 
 // A title is a noun phrase or a task. These words show that a sentence is small talk instead.
@@ -9,9 +10,9 @@ const EVALUATION = defineTerms(`
 
 export const OPINION = defineTerms(`
   happy(?! hour), lov(?:e[sd]?|ing), hat(?:e[sd]?|ing), likes, adores?, enjoy(?:s|ed|ing)?, dread(?:s|ing)?, hope(?:fully)?, wish, feel(?:ing|s)?,
-  missed, sucks?, stinks?, seems?, sounds?, tired, exhausted, bored, hungry, excited, stressed, tgif, ugh, yay, wow, lol,
+  missed, sucks?, stinks?, seems?, sounds?, smells, tastes, killing, tired, exhausted, bored, hungry, excited, stressed, tgif, ugh, yay, wow, lol,
   omg, haha, (?:good)?bye, sorry, thank (?:god|goodness), thanks for, can'?t (?:wait|believe), looking forward, roll on, never, always, finally, already,
-  (?:is|it'?s|that'?s|are|be|have|been|looks?|so|too|such|what) (?:an? |the |my |so |such an? |very |really |too |pretty )*${EVALUATION},
+  (?:is|it'?s|that'?s|are|be|have|been|looks?|so|too|such|what) (?:an? |the |my |so |such an? |very |really |too |pretty )*${EVALUATION}(?! ${EVENT_NOUN}| \\w+ day),
   ^\\s*(?:good(?! friday)|nice|great|best|worst|lovely|beautiful|crazy|busy|rough)`);
 
 export const PAST_TENSE = defineTerms(`

@@ -16,6 +16,7 @@ const LEADING_REMINDER =
 const COMMAND = compilePattern`^\s*(?:${ADD_VERB}|${SCHEDULE_VERB}|new|calendar)\b|\b(?:${ADD_VERB}|set|mark) (?:it|that)\b`;
 const PLAN = compilePattern`^[\s,]*${PLAN_STATEMENT}\b`;
 const RELATIVE_DATE = compilePattern`\b(?:${WEEKDAY}|week(?:end)?|month|tomorrow)\b`;
+const WEEKDAYS_AS_SUBJECT = compilePattern`^${WEEKDAY}s [a-z]+$`;
 const OBLIGATION = /\b(?:(?:needs?|ha(?:ve|s)|got) to|gotta|must|should)\b/i;
 
 /** "Music class" and "Christmas lights Friday at 6" are events. */
@@ -37,15 +38,17 @@ function hasEventEvidence(
   { text, remainder, schedule }: Sentence,
   context: SentenceContext,
 ): boolean {
-  if (mentionsEvent(text) || OBLIGATION.test(text)) return true;
+  if (OBLIGATION.test(text)) return true;
   const { date, endDate, startTime, repeat } = schedule;
-  if (date === context.today && !startTime && !endDate && !repeat) return false;
+  const { title } = parseEventDetails(remainder, context);
+  const isMerelyToday = date === context.today && !startTime && !endDate && !repeat;
+  if (isMerelyToday) return mentionsEvent(text) && isNounPhrase(title);
+
   const isCalendarDate =
     date !== undefined && date > addDays(context.today, 1) && !RELATIVE_DATE.test(text);
-  if (isCalendarDate || (startTime && (date ?? repeat))) return true;
-  const { title } = parseEventDetails(remainder, context);
+  if (mentionsEvent(text) || isCalendarDate || (startTime && (date ?? repeat))) return true;
   if (!title) return PLAN.test(remainder) || startTime !== undefined;
-  return startsWithTask(title) || isNounPhrase(title);
+  return startsWithTask(title) || (isNounPhrase(title) && !WEEKDAYS_AS_SUBJECT.test(text));
 }
 
 function isEventRequest(sentence: Sentence, context: SentenceContext): boolean {

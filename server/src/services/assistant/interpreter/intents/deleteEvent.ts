@@ -8,7 +8,7 @@ import type { IntentParser } from '../sentence';
 import { extractSeriesScope } from '../seriesScope';
 import { extractMatch } from '../text';
 
-const DELETION = compilePattern`^(?:${DELETE_VERB}(?! out)|(?:skip|stop)(?= )|(?:take|get)(?=[^]* (?:off|out|from) (?:of )?(?:my|the|our) ${CALENDAR_NOUN}))\b|\b${CANCELLATION}\b`;
+const DELETION = compilePattern`^(?:${DELETE_VERB}(?! out)|(?:skip|stop)(?= (?!by |at |in |for ))|(?:take|get)(?=[^]* (?:off|out|from) (?:of )?(?:my|the|our) ${CALENDAR_NOUN}))\b|\b${CANCELLATION}\b`;
 const TARGET_SEPARATOR = /(?<=\w) and (?=(?:the|my|our) \w)/i;
 const MAX_TARGET_COUNT = 5;
 const ABSENCE = /^\s*(?:there(?:'?s| is) )?no (?!more)|\b(?:is|are) off\b/i;

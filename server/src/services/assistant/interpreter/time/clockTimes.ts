@@ -28,7 +28,9 @@ function scoreCandidate({ 0: phrase, index, input, groups }: RegExpExecArray): n
     /^(?:to|until|till?)$/i.test(prefix) || (!prefix && !/\d(?:th)? $/.test(before));
   if (STARTS_WITH_NON_TIME.test(after) || (continuesDate && ENDS_WITH_MONTH.test(before))) return 0;
 
-  const endsPhrase = groups?.end !== undefined || /^(?:$|,| (?:at|in|with|for|on)\b)/i.test(after);
+  const endsPhrase =
+    groups?.end !== undefined ||
+    /^(?:$|,| (?:at|in|with|for|on|field|court|pitch|room)\b)/i.test(after);
   const isNextToDay = (ENDS_WITH_DAY.test(before) && endsPhrase) || STARTS_WITH_DAY.test(after);
   const isFinalRange = groups?.end !== undefined && after === '';
   return Number(hasTimePrefix) * 2 + Number(isNextToDay || isFinalRange);
