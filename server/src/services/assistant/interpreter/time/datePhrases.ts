@@ -12,7 +12,7 @@ import { COUNTED_NOUN, FIXED_HOLIDAYS, MONTH, RANGE_WORD, WEEKDAY } from '../../
 import { NUMBER, ORDINAL, parseNumber } from '../numbers';
 import { parseWeekday } from './weekdays';
 
-export interface PhraseDates {
+interface PhraseDates {
   date: LocalDate;
   endDate?: LocalDate;
   isPeriod?: boolean;
