@@ -34,7 +34,7 @@ test('the owner adds a child', async ({ owner, phone }) => {
 });
 
 test('the owner searches for another time zone and country', async ({ owner, phone }) => {
-  await pressButton(phone, /^Home/);
+  await pressButton(phone, 'Home New York');
   for (const [field, query, option] of [
     [/^Time zone/, ' São paulo', 'Sao Paulo'],
     [/^Country/, 'braz', 'Brazil'],
