@@ -1,3 +1,4 @@
+import { limitStorageQuota } from '@alcove/dev/limitStorageQuota';
 import { generateClip } from '@alcove/dev/media/generateClip';
 import { sendVideo } from '@alcove/dev/media/sendVideo';
 import { publishMessage } from '@alcove/server/services/live/publish';
@@ -77,6 +78,24 @@ test('the remote plays, pauses, seeks, mutes and stops a video on the frame', as
   await expect(requestedVideo).toHaveCount(0);
 });
 
+test('the newest video is decoded before it is requested', async ({ frame }) => {
+  const hiddenVideo = frame.wall.locator('[hidden] video');
+  await expect(hiddenVideo).toHaveJSProperty('videoWidth', 160);
+  const preloadedUrl = await hiddenVideo.getAttribute('src');
+
+  await frame.sendCommand('play');
+  await expect(frame.requestedVideo).toHaveAttribute('src', preloadedUrl);
+});
+
+test('an older video plays when it is requested', async ({ owner, frame }) => {
+  await sendVideo(owner, frame.deviceId, await generateClip({ size: '90x160' }));
+  await expect(frame.slideVideo).toHaveJSProperty('videoWidth', 90);
+
+  await frame.sendCommand('play');
+  await expect(frame.requestedVideo).toHaveJSProperty('videoWidth', 160);
+  await expectVideoToAdvance(frame.requestedVideo);
+});
+
 test('the slideshow waits for a requested video, then continues where it was', async ({
   frame: { slideVideo, requestedVideo, sendCommand },
 }) => {
@@ -120,6 +139,12 @@ test('videos take turns in the slideshow', async ({ owner, openPairedWall }) => 
   for (const expectedWidth of [90, 160]) {
     await expect(wall.getByLabel('Slideshow video')).toHaveJSProperty('videoWidth', expectedWidth);
   }
+});
+
+test('a landscape video fills the screen until the frame is rotated', async ({ frame }) => {
+  await expect(frame.slideVideo).toHaveCSS('object-fit', 'cover');
+  await frame.wall.setViewportSize({ width: 800, height: 1280 });
+  await expect(frame.slideVideo).toHaveCSS('object-fit', 'contain');
 });
 
 test('a cached video plays after an offline reload', async ({ frame: { wall, slideVideo } }) => {
@@ -204,13 +229,8 @@ test('a removed frame erases its cached media', async ({ owner, frame: { wall, d
 });
 
 test('a video that does not fit in the cache is streamed', async ({ server, owner, openPage }) => {
-  const wall = await openPage(`${server.url}/health`, { serviceWorkers: 'block' });
-  // Chromium reads the quota when a page first uses its storage.
-  const session = await wall.context().newCDPSession(wall);
-  await session.send('Storage.overrideQuotaForOrigin', {
-    origin: server.url,
-    quotaSize: 3_000_000,
-  });
+  const wall = await openPage('about:blank', { serviceWorkers: 'block' });
+  await limitStorageQuota(wall, server.url);
   await wall.goto(`${server.url}/wall/`);
   await chooseWallType(wall, 'frame');
   const body = { code: await readPairingCode(wall) };

@@ -108,6 +108,22 @@ test('clips picked offline wait for the network, and a cancelled one is never se
   expect(await listVideos(frame)).toHaveLength(1);
 });
 
+test('an upload resumes on reconnecting, without waiting for its backoff', async ({
+  owner,
+  frame,
+  openVideosTab,
+}) => {
+  const phone = await openVideosTab(owner);
+  await phone.clock.install();
+  await phone.context().setOffline(true);
+  await pickVideos(phone, { 'garden.mp4': clip });
+  await expect(phone.getByText('Waiting for a connection')).toBeVisible();
+
+  await phone.clock.pauseAt(Date.now() + 5000);
+  await phone.context().setOffline(false);
+  await expect.poll(() => listVideos(frame)).toHaveLength(1);
+});
+
 test('one upload reaches two frames', async ({ server, owner, frame, openVideosTab }) => {
   const otherFrame = await createPairedDevice(server, owner, 'frame', 'Grandma');
   const phone = await openVideosTab(owner);

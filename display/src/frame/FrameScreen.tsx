@@ -10,15 +10,19 @@ import { useFramePhotos, usePhotoArrivals } from './photos/photoHooks';
 import { createPlaybackReporter } from './playback/playbackReporter';
 import { subscribeToRemoteCommands } from './playback/remoteCommands';
 import { RequestedVideo } from './playback/RequestedVideo';
-import { useAssignedSlides, useSlideLoop } from './slideHooks';
+import { useAssignedSlides, usePreloadedVideoId, useSlideLoop } from './slideHooks';
 import { Slideshow } from './Slideshow';
 import { useVideoArrivals } from './useVideoArrivals';
 
 function FrameContent() {
   const client = useSyncClient();
-  const request = useFrameStore((state) => state.request);
+  const requestedVideoId = useFrameStore((state) => state.requestedVideoId);
+  const finishedRequestCount = useFrameStore((state) => state.finishedRequestCount);
+  const preloadedVideoId = usePreloadedVideoId();
+  const videoId = requestedVideoId ?? preloadedVideoId;
+  const isVideoRequested = requestedVideoId !== null;
   const isPaused = useFrameStore((state) => state.isPaused);
-  const isSlideshowRunning = !useIsAsleep() && !isPaused && !request;
+  const isSlideshowRunning = !useIsAsleep() && !isPaused && !isVideoRequested;
   const [sendReport] = useState(() => createPlaybackReporter(client.api));
 
   const photos = useFramePhotos();
@@ -30,12 +34,17 @@ function FrameContent() {
 
   return (
     <>
-      <div hidden={request !== null}>
+      <div hidden={isVideoRequested}>
         <Slideshow isRunning={isSlideshowRunning} />
         {isPaused && <PausedBadge />}
       </div>
-      {request && (
-        <RequestedVideo key={request.sequence} videoId={request.videoId} sendReport={sendReport} />
+      {videoId && (
+        <RequestedVideo
+          key={`${videoId}/${finishedRequestCount}`}
+          videoId={videoId}
+          isActive={isVideoRequested}
+          sendReport={sendReport}
+        />
       )}
     </>
   );

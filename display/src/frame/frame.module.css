@@ -26,10 +26,11 @@
   filter: blur(0.25rem) brightness(0.6);
   scale: 13;
 }
+/* At the top, clear of a photo's caption. */
 .badge {
   position: absolute;
-  bottom: 2rem;
-  left: 50%;
+  top: 2rem;
+  left: 2rem;
   display: flex;
   align-items: center;
   gap: 0.7rem;
@@ -38,7 +39,6 @@
   font-size: 1.6rem;
   font-weight: 600;
   background: var(--raised);
-  translate: -50%;
 }
 
 @keyframes fadeIn {

@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@alcove/shared/calendar/dates';
 import { useFrameStore } from './frameStore';
+import { findLatestVideoSlide } from './slides';
 
 const SKIP_DURATION_MS = 5 * MINUTE_MS;
-
-let requestCount = 0;
 
 function moveSlideIndex(offset: number): void {
   stopVideo();
@@ -48,18 +47,24 @@ export function resumeFrame(): void {
 
 /** Interrupts the slideshow to play a video with sound. */
 export function playVideo(videoId: string): void {
-  requestCount += 1;
-  useFrameStore.setState({ request: { videoId, sequence: requestCount }, requestedPlayback: null });
+  stopVideo();
+  useFrameStore.setState({ requestedVideoId: videoId });
 }
 
 /** Returns false when the frame has no video to play. */
 export function playLatestVideo(): boolean {
-  const slide = useFrameStore.getState().slides.find(({ kind }) => kind === 'video');
+  const slide = findLatestVideoSlide(useFrameStore.getState().slides);
   if (slide) playVideo(slide.id);
   return slide !== undefined;
 }
 
 /** Ends the requested video, so that the slideshow continues where it was. */
 export function stopVideo(): void {
-  useFrameStore.setState({ request: null, requestedPlayback: null });
+  const { requestedVideoId, finishedRequestCount } = useFrameStore.getState();
+  if (!requestedVideoId) return;
+  useFrameStore.setState({
+    requestedVideoId: null,
+    requestedPlayback: null,
+    finishedRequestCount: finishedRequestCount + 1,
+  });
 }

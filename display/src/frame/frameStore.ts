@@ -12,9 +12,11 @@ interface FrameState {
   isPaused: boolean;
   /** Slides that failed recently, and are left out of the loop for a while. */
   skippedSlideIds: readonly string[];
-  /** The video that interrupts the slideshow. `sequence` distinguishes repeated requests. */
-  request: { videoId: string; sequence: number } | null;
+  /** The video that interrupts the slideshow. */
+  requestedVideoId: string | null;
   requestedPlayback: VideoPlayback | null;
+  /** Gives each request its own player, also when the same video is requested again. */
+  finishedRequestCount: number;
 }
 
 export const useFrameStore = create<FrameState>(() => ({
@@ -23,8 +25,9 @@ export const useFrameStore = create<FrameState>(() => ({
   turnCount: 0,
   isPaused: false,
   skippedSlideIds: [],
-  request: null,
+  requestedVideoId: null,
   requestedPlayback: null,
+  finishedRequestCount: 0,
 }));
 
 /** Keeps the current slide if it is still in `slides`, and otherwise moves on to its successor. */

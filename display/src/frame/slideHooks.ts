@@ -6,6 +6,7 @@ import { setSlides, useFrameStore } from './frameStore';
 import {
   createPhotoSlide,
   createVideoSlide,
+  findLatestVideoSlide,
   getSlideDelivery,
   sortNewestFirst,
   type Slide,
@@ -51,4 +52,11 @@ export function useSlideLoop(
       assignedSlides.filter((slide) => isAvailable(slide) && !skippedSlideIds.includes(slide.id)),
     );
   }, [assignedSlides, deliveries, isOffline, skippedSlideIds]);
+}
+
+/** Returns the video most likely to be requested next, provided that it loads without the network. */
+export function usePreloadedVideoId(): string | undefined {
+  const deliveries = useDeliveries();
+  const slide = useFrameStore(({ slides }) => findLatestVideoSlide(slides));
+  return slide && getSlideDelivery(slide, deliveries) === 'cached' ? slide.id : undefined;
 }

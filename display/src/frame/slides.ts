@@ -38,6 +38,11 @@ export function sortNewestFirst(slides: readonly Slide[]): Slide[] {
   );
 }
 
+/** `slides` is sorted newest first. */
+export function findLatestVideoSlide(slides: readonly Slide[]): Slide | undefined {
+  return slides.find(({ kind }) => kind === 'video');
+}
+
 /** Returns undefined while the slide is still downloading. */
 export function getSlideDelivery({ files }: Slide, deliveries: Deliveries) {
   return deliveries.get(getMediaPath(files[0]));

@@ -41,12 +41,9 @@ export class MediaCache {
   }
 
   /** Returns a blob URL, which the caller must revoke, or else a signed address on the server. */
-  async createUrl({ id, fileName }: MediaFile): Promise<string> {
-    const params = { id, fileName };
-    const blob = await (await this.database).get('files', getMediaPath(params));
-    if (blob) return URL.createObjectURL(blob);
-    const { url } = await this.api.call(createMediaLinkEndpoint, { params });
-    return this.api.baseUrl + url;
+  async createUrl(file: MediaFile): Promise<string> {
+    const blob = await this.readFile(file);
+    return blob ? URL.createObjectURL(blob) : this.fetchSignedUrl(file);
   }
 
   async readPhotoList(): Promise<PhotoList> {
@@ -60,9 +57,11 @@ export class MediaCache {
 
   /** Reuses a cached image's blob URL, because the browser keeps a decoded copy for each URL. */
   async getImageUrl(file: MediaFile): Promise<string> {
+    const blob = await this.readFile(file);
+    if (!blob) return this.fetchSignedUrl(file);
     const path = getMediaPath(file);
-    const url = this.imageUrls.get(path) ?? (await this.createUrl(file));
-    if (url.startsWith('blob:')) this.imageUrls.set(path, url);
+    const url = this.imageUrls.get(path) ?? URL.createObjectURL(blob);
+    this.imageUrls.set(path, url);
     return url;
   }
 
@@ -70,6 +69,15 @@ export class MediaCache {
     this.imageUrls.forEach((url) => URL.revokeObjectURL(url));
     this.updateTask.stop();
     this.files = [];
+  }
+
+  private async readFile(file: MediaFile): Promise<Blob | undefined> {
+    return (await this.database).get('files', getMediaPath(file));
+  }
+
+  private async fetchSignedUrl({ id, fileName }: MediaFile): Promise<string> {
+    const { url } = await this.api.call(createMediaLinkEndpoint, { params: { id, fileName } });
+    return this.api.baseUrl + url;
   }
 
   private async updateStoredFiles(): Promise<void> {

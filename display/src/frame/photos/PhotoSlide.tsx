@@ -6,15 +6,8 @@ import { useDeviceSettings } from '../../device/deviceHooks';
 import { useImageUrl } from '../cache/mediaCacheHooks';
 import frameStyles from '../frame.module.css';
 import { showNextSlide, skipSlide } from '../frameControls';
+import { useObjectFit } from '../useObjectFit';
 import styles from './PhotoSlide.module.css';
-
-/** A photo fills the screen when that crops no more than this share of it. */
-const MAX_CROPPED_FRACTION = 0.17;
-
-function chooseObjectFit({ naturalWidth, naturalHeight }: HTMLImageElement) {
-  const ratio = naturalWidth / naturalHeight / (innerWidth / innerHeight);
-  return 1 - Math.min(ratio, 1 / ratio) <= MAX_CROPPED_FRACTION ? 'cover' : 'contain';
-}
 
 /** Fades in once the photo has loaded, and stays for the slideshow interval. */
 export function PhotoSlide({ photoId, isRunning }: { photoId: string; isRunning: boolean }) {
@@ -22,7 +15,8 @@ export function PhotoSlide({ photoId, isRunning }: { photoId: string; isRunning:
   const { slideshowSec } = useDeviceSettings();
   const caption = useRecord('photoCaption', photoId)?.text;
   const url = useImageUrl({ id: photoId, fileName: FRAME_FILE_NAME }, () => skipSlide(photoId));
-  const [objectFit, setObjectFit] = useState<'cover' | 'contain'>();
+  const [aspectRatio, setAspectRatio] = useState<number>();
+  const objectFit = useObjectFit(aspectRatio);
   const isLoaded = objectFit !== undefined;
 
   // The timer also runs while the photo loads, so that a stalled download cannot stop the loop.
@@ -41,7 +35,9 @@ export function PhotoSlide({ photoId, isRunning }: { photoId: string; isRunning:
         src={url}
         className={frameStyles.picture}
         style={{ objectFit }}
-        onLoad={({ currentTarget }) => setObjectFit(chooseObjectFit(currentTarget))}
+        onLoad={({ currentTarget: image }) =>
+          setAspectRatio(image.naturalWidth / image.naturalHeight)
+        }
         onError={() => skipSlide(photoId)}
       />
       {caption && (

@@ -6,7 +6,7 @@ import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { acquireWakeHold, useOverrideStore } from '../../device/overrideStore';
 import styles from '../frame.module.css';
-import { stopVideo } from '../frameControls';
+import { skipSlide, stopVideo } from '../frameControls';
 import { useFrameStore } from '../frameStore';
 import { PausedBadge } from '../PausedBadge';
 import type { PlaybackReporter } from './playbackReporter';
@@ -31,22 +31,30 @@ function stopOnSleepRequest(): () => void {
 
 interface RequestedVideoProps {
   videoId: string;
+  /** While false, the video is hidden and only preloads its first frame. */
+  isActive: boolean;
   sendReport: PlaybackReporter;
 }
 
 /** Plays one video with sound, over the slideshow, and keeps the screen awake meanwhile. */
-export function RequestedVideo({ videoId, sendReport }: RequestedVideoProps) {
+export function RequestedVideo({ videoId, isActive, sendReport }: RequestedVideoProps) {
   const { t } = useTranslation('frame');
   const video = useRecord('video', videoId);
+  const [playback, setPlayback] = useState<VideoPlayback>();
   const [isPaused, setIsPaused] = useState(false);
   const [isSoundBlocked, setIsSoundBlocked] = useState(false);
 
   const handleStatus = useCallback(
-    (status: PlaybackStatus, playback: VideoPlayback) => {
-      const { request, requestedPlayback } = useFrameStore.getState();
-      const isCurrent = playback === requestedPlayback;
+    (status: PlaybackStatus, source: VideoPlayback) => {
+      if (!source.hasStarted) {
+        // Skipping unmounts the failed player, so that a request gets a new one.
+        if (status.state === 'failed') skipSlide(videoId);
+        return;
+      }
+      const { requestedVideoId, requestedPlayback } = useFrameStore.getState();
+      const isCurrent = source === requestedPlayback;
       // When the same video is requested again, only the new playback reports.
-      if (isCurrent || request?.videoId !== videoId) sendReport({ ...status, videoId });
+      if (isCurrent || requestedVideoId !== videoId) sendReport({ ...status, videoId });
       if (isCurrent && isPlaybackFinished(status.state)) stopVideo();
       setIsPaused(status.state === 'paused');
       setIsSoundBlocked(status.sound === 'blocked');
@@ -54,7 +62,11 @@ export function RequestedVideo({ videoId, sendReport }: RequestedVideoProps) {
     [sendReport, videoId],
   );
 
-  useLayoutEffect(() => acquireWakeHold(), []);
+  useLayoutEffect(() => {
+    if (!isActive || !playback) return;
+    startPlayback(playback);
+    return acquireWakeHold();
+  }, [isActive, playback]);
   useEffect(() => stopOnSleepRequest(), []);
   useEffect(() => {
     if (!video) stopVideo();
@@ -67,12 +79,12 @@ export function RequestedVideo({ videoId, sendReport }: RequestedVideoProps) {
 
   if (!video) return null;
   return (
-    <>
+    <div hidden={!isActive}>
       <VideoPlayer
         video={video}
-        label={t('nowPlaying')}
+        label={isActive ? t('nowPlaying') : undefined}
         isMuted={false}
-        onCreate={startPlayback}
+        onCreate={setPlayback}
         onStatus={handleStatus}
       />
       {isPaused && <PausedBadge />}
@@ -82,6 +94,6 @@ export function RequestedVideo({ videoId, sendReport }: RequestedVideoProps) {
           {t('tapForSound')}
         </button>
       )}
-    </>
+    </div>
   );
 }

@@ -20,6 +20,8 @@ interface PlaybackOptions {
 
 /** Drives one video element so that every `play` ends, as `ended` or as `failed`. */
 export class VideoPlayback {
+  /** Whether `play` has ever been called. */
+  hasStarted = false;
   private readonly element: HTMLVideoElement;
   private readonly disposal = new AbortController();
   private readonly watchdogTimer: ReturnType<typeof setInterval>;
@@ -48,6 +50,7 @@ export class VideoPlayback {
   /** Starts, resumes or, once ended, repeats the video. */
   play(): void {
     if (this.state !== 'paused' && this.state !== 'ended') return;
+    this.hasStarted = true;
     this.stalledMs = 0;
     this.state = 'loading';
     this.startElement();

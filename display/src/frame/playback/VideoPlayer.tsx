@@ -1,16 +1,17 @@
 import type { RecordOf } from '@alcove/shared/contract/resources';
 import { POSTER_FILE_NAME, VIDEO_FILE_NAME } from '@alcove/shared/contract/videos';
 import { useSyncClient } from '@alcove/shared/react/syncHooks';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useVolume } from '../../device/overrideStore';
 import { useImageUrl, useMediaCache } from '../cache/mediaCacheHooks';
 import styles from '../frame.module.css';
+import { useObjectFit } from '../useObjectFit';
 import { reportVideoFields } from '../videoReports';
 import { VideoPlayback, type PlaybackStatus } from './VideoPlayback';
 
 interface VideoPlayerProps {
   video: RecordOf<'video'>;
-  label: string;
+  label?: string;
   isMuted: boolean;
   /** Receives the paused playback. Changing either callback restarts the video. */
   onCreate: (playback: VideoPlayback) => void;
@@ -25,6 +26,8 @@ export function VideoPlayer({ video, label, isMuted, onCreate, onStatus }: Video
   const volume = useVolume();
   const posterUrl = useImageUrl({ id: mediaId, fileName: POSTER_FILE_NAME });
   const elementRef = useRef<HTMLVideoElement>(null);
+  const [aspectRatio, setAspectRatio] = useState<number>();
+  const objectFit = useObjectFit(aspectRatio);
 
   // A layout effect starts loading without waiting for a paint.
   useLayoutEffect(() => {
@@ -49,8 +52,20 @@ export function VideoPlayer({ video, label, isMuted, onCreate, onStatus }: Video
 
   return (
     <div className={styles.stage}>
-      {posterUrl && <img src={posterUrl} alt="" className={styles.blurredFill} />}
-      <video ref={elementRef} aria-label={label} playsInline className={styles.picture} />
+      {objectFit === 'contain' && posterUrl && (
+        <img src={posterUrl} alt="" className={styles.blurredFill} />
+      )}
+      <video
+        ref={elementRef}
+        aria-label={label}
+        playsInline
+        preload="auto"
+        className={styles.picture}
+        style={{ objectFit }}
+        onLoadedMetadata={({ currentTarget: { videoWidth, videoHeight } }) =>
+          setAspectRatio(videoWidth / videoHeight)
+        }
+      />
     </div>
   );
 }

@@ -6,8 +6,8 @@ import { ServerClock } from './ServerClock';
 
 function runCommand(command: PlaybackCommand): void {
   if (command.action === 'play') return playVideo(command.videoId);
-  const { request, requestedPlayback: playback } = useFrameStore.getState();
-  if (request?.videoId !== command.videoId) return;
+  const { requestedVideoId, requestedPlayback: playback } = useFrameStore.getState();
+  if (requestedVideoId !== command.videoId) return;
   switch (command.action) {
     case 'pause':
       return playback?.pause();
