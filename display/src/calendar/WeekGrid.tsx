@@ -22,7 +22,7 @@ const MIN_BLOCK_FRACTION = 1 / 20;
 
 /** Today is always wide, and the days that have passed give up space to the rest. */
 function getColumnWeight(date: LocalDate, today: LocalDate, contentWeight = 1): number {
-  if (date === today) return Math.max(contentWeight, 1.6);
+  if (date === today) return 1.6;
   return date < today ? 0.8 : contentWeight;
 }
 
