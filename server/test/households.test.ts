@@ -96,17 +96,15 @@ test("deleting a member's account erases their address and keeps the household",
 test('deleting an account deletes its assistant messages', async () => {
   const { owner, member } = await createFamily();
   const frame = await createPairedDevice(server, owner, 'frame');
-  await server.services.database
-    .insert(assistantMessages)
-    .values({
-      id: 'message',
-      deviceId: frame.id,
-      authorId: member.id,
-      text: 'add dentist Tuesday',
-      reply: {},
-      topics: [],
-      createdAt: new Date(),
-    });
+  await server.services.database.insert(assistantMessages).values({
+    id: 'message',
+    deviceId: frame.id,
+    authorId: member.id,
+    text: 'add dentist Tuesday',
+    reply: {},
+    topics: [],
+    createdAt: new Date(),
+  });
 
   await member.api.call(deleteAccountEndpoint);
 

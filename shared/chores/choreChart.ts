@@ -5,7 +5,7 @@ import { sortByText } from '../text/names';
 
 export type Chore = RecordOf<'chore'>;
 
-export interface ChoreCell {
+interface ChoreCell {
   date: LocalDate;
   /** A check stays `done`, and keeps its points, when its weekday is later taken off the chore. */
   status: 'done' | 'due' | 'unscheduled';

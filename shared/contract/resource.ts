@@ -16,7 +16,7 @@ export interface Reference {
   onDelete: 'cascade' | 'clear';
 }
 
-export interface CreationContext {
+interface CreationContext {
   /** The id of the member or device that made the edit. */
   actorId: string;
   editedAtMs: number;

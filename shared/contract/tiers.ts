@@ -34,7 +34,7 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-export function includesTier(tier: Tier, requiredTier: Tier): boolean {
+function includesTier(tier: Tier, requiredTier: Tier): boolean {
   return TIERS.indexOf(tier) >= TIERS.indexOf(requiredTier);
 }
 

@@ -12,7 +12,7 @@ export interface CopyRow {
   json: string;
 }
 
-export interface CopyWriteBatch {
+interface CopyWriteBatch {
   /** Deletes every row before the rest of the batch applies. */
   shouldClear: boolean;
   upsertedRows: CopyRow[];
