@@ -167,6 +167,7 @@ export const oauthCallbackEndpoint = defineEndpoint({
   summary: "Redirect a provider's authorization response to the app",
   method: 'get',
   path: '/calendar-connections/oauth-callback',
+  rawResponse: { status: 302, contentType: 'text/plain' },
   roles: 'public',
   query: z.object({ state: z.string(), code: z.string(), error: z.string() }).partial(),
 });

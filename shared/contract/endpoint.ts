@@ -14,8 +14,12 @@ export interface Endpoint {
   query?: z.ZodObject;
   /** The JSON request body. Without it the body is left unread for the handler. */
   body?: z.ZodType;
-  /** The JSON response body. Without it the status is 204, unless the handler responds itself. */
+  /** The file field of a multipart body, which the handler reads itself. */
+  fileField?: string;
+  /** The JSON response body. Without it or `rawResponse`, the status is 204. */
   response?: z.ZodType;
+  /** A response other than JSON, which the handler sends itself. */
+  rawResponse?: { status: number; contentType: string };
 }
 
 export function defineEndpoint<const E extends Endpoint>(endpoint: E): E {

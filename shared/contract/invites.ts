@@ -66,6 +66,7 @@ export const getInvitePageEndpoint = defineEndpoint({
   summary: 'The HTML page that an invite link opens, which leads into the app.',
   method: 'get',
   path: '/join/:token',
+  rawResponse: { status: 200, contentType: 'text/html' },
   roles: 'public',
   params: tokenParamsSchema,
 });

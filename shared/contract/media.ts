@@ -29,6 +29,7 @@ export const uploadMediaEndpoint = defineEndpoint({
   summary: 'Upload a file, or its next part, as the multipart field `file`.',
   method: 'post',
   path: '/media/upload',
+  fileField: UPLOAD_FIELD_NAME,
   roles: MEMBER_ROLES,
   // In the query, so that access is checked before the body is read.
   query: z.object({
@@ -69,6 +70,7 @@ export const getMediaFileEndpoint = defineEndpoint({
   method: 'get',
   path: '/media/:id/:fileName',
   roles: 'public',
+  rawResponse: { status: 200, contentType: '*/*' },
   params: mediaFileParamsSchema,
   query: z.object({ grant: z.string().max(300).optional() }),
 });

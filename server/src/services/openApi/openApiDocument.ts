@@ -29,23 +29,34 @@ function describeParameters(schema: z.ZodObject | undefined, location: 'path' | 
   }));
 }
 
-function describeAccess({ roles, feature }: Endpoint): string {
-  if (roles === 'public') return 'Needs no bearer token.';
+function describeAccess({ roles, feature }: Endpoint): string | undefined {
+  if (roles === 'public') return undefined;
   return `Roles: ${roles.join(', ')}.${feature ? ` Minimum tier: ${FEATURE_TIERS[feature]}.` : ''}`;
 }
 
+function describeRequestBody({ body, fileField }: Endpoint) {
+  if (body) return { required: true, content: describeJsonContent(body, 'input') };
+  if (!fileField) return undefined;
+  const schema = toJsonSchema(z.object({ [fileField]: z.file() }), 'input');
+  return { required: true, content: { 'multipart/form-data': { schema } } };
+}
+
+function describeSuccess({ response, rawResponse }: Endpoint) {
+  const description = 'Success';
+  if (response) return { 200: { description, content: describeJsonContent(response, 'output') } };
+  if (!rawResponse) return { 204: { description } };
+  return { [rawResponse.status]: { description, content: { [rawResponse.contentType]: {} } } };
+}
+
 function describeOperation(endpoint: Endpoint) {
-  const { summary, roles, params, query, body, response } = endpoint;
-  const success = response
-    ? { 200: { description: 'Success', content: describeJsonContent(response, 'output') } }
-    : { 204: { description: 'Success' } };
+  const { summary, roles, params, query } = endpoint;
   return {
     summary,
     description: describeAccess(endpoint),
     security: roles === 'public' ? [] : [{ bearer: [] }],
     parameters: [...describeParameters(params, 'path'), ...describeParameters(query, 'query')],
-    requestBody: body && { required: true, content: describeJsonContent(body, 'input') },
-    responses: { ...success, default: { $ref: '#/components/responses/error' } },
+    requestBody: describeRequestBody(endpoint),
+    responses: { ...describeSuccess(endpoint), default: { $ref: '#/components/responses/error' } },
   };
 }
 
