@@ -12,7 +12,7 @@ export const HOUR_HEIGHT = 60;
 /** The space above each hour's line that belongs to that hour, so a tap on the line selects it. */
 export const HOUR_LINE_OFFSET = 8;
 export const BAR_ROW_HEIGHT = 26;
-export const BLOCK_GAP = 1;
+const BLOCK_GAP = 1;
 export const EDGE_WIDTH = 2;
 export const GRID_BOUNDS: GridBounds = {
   startMinutes: 0,
