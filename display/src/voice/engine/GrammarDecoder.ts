@@ -4,6 +4,8 @@ import { NOISE_PHONEMES, PHONEMES, SIMILAR_PHRASES } from './garbageVocabulary';
 import { toGarbageToken, WAKE_PRONUNCIATIONS, WAKE_TOKEN, type Grammar } from './grammars';
 import { suppressNoise } from './suppressNoise';
 
+/** The default beams are so narrow that word penalties prune a path before its audio is scored. */
+const SEARCH_BEAMS = { beam: 1e-60, pbeam: 1e-60, wbeam: 1e-45 };
 const PAUSE_PROBABILITY = 0.1;
 /** Matches the decoder's own `<sil>`, `[NOISE]` and `(NULL)`. */
 const FILLER_PATTERN = /^[<[(]/;
@@ -41,6 +43,7 @@ export class GrammarDecoder {
       hmm: modelDirectory,
       samprate: SAMPLE_RATE,
       loglevel: 'FATAL',
+      ...SEARCH_BEAMS,
     });
     await decoder.initialize();
     decoder.add_words(

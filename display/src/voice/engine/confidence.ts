@@ -2,9 +2,8 @@ import type { Token } from './GrammarDecoder';
 import { GARBAGE_PREFIX, WAKE_TOKEN } from './grammars';
 
 /** Correctly recognised words score about this or better. */
-const EXPECTED_SCORE = -0.43;
-const MAX_WORD_DEFICIT = 0.05;
-const MAX_TOTAL_DEFICIT = 0.075;
+const EXPECTED_SCORE = -0.52;
+const MAX_TOTAL_DEFICIT = 0.05;
 
 function isGarbage({ text }: Token): boolean {
   return text.startsWith(GARBAGE_PREFIX);
@@ -31,7 +30,6 @@ export function getConfidentText(tokens: Token[]): string {
   const deficits = words.map(getLogLikelihoodDeficit);
   const isDoubtful =
     words.some(isGarbage) ||
-    Math.max(...deficits) >= MAX_WORD_DEFICIT ||
     deficits.reduce((sum, deficit) => sum + deficit, 0) >= MAX_TOTAL_DEFICIT;
   return isDoubtful ? '' : words.map(({ text }) => text).join(' ');
 }

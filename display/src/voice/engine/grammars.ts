@@ -13,8 +13,6 @@ export const GARBAGE_PREFIX = '_';
 
 /** Decides near ties, which are common in noise, in favour of the wake phrase. */
 const SIMILAR_PHRASE_WEIGHT = '0.00000001';
-/** Keeps a single stretched phoneme from beating a one-word command. */
-const UNKNOWN_SPEECH_WEIGHT = '0.00000000000000000001';
 const COMMON_LIST_NAMES = ['shopping', 'grocery', 'to do'];
 
 export interface Grammar {
@@ -58,14 +56,15 @@ export function createCommandGrammar({ listNames, items }: Vocabulary): Grammar 
   const item = `[some] ${joinAlternatives([...COMMON_GROCERIES, ...items])}`;
   const command = joinAlternatives([
     ...FIXED_PHRASES,
-    `(read | what's on) ${list}`,
+    `(read | what's on) [the | my | our] [${listName}] list`,
     `add ${item} [and ${item}] [to ${list}]`,
     // The answer to "Which list?"
     `${listName} [list]`,
   ]);
   const noise = `[${joinGarbage(NOISE_PHONEMES)}]`;
   return createGrammar(
-    `${WAKE_TOKEN}+ ${noise} [${command} [please] ${noise} | /${UNKNOWN_SPEECH_WEIGHT}/ (${joinGarbage(PHONEMES)}+)]`,
-    0.002,
+    `${WAKE_TOKEN}+ ${noise} [${command} [please] ${noise} | ${joinGarbage(PHONEMES)}+]`,
+    // Each phoneme pays this too. Much lower, and their loop loses even to a wrong command.
+    0.05,
   );
 }
