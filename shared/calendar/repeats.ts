@@ -7,11 +7,11 @@ import {
   fromEpochDay,
   getWeekday,
   listDates,
+  MONTHS_PER_YEAR,
   type DateRange,
   type LocalDate,
 } from './dates';
 
-const MONTHS_PER_YEAR = 12;
 const SHORTEST_MONTH_DAYS = 28;
 
 function countMonthsBetween(from: LocalDate, to: LocalDate): number {

@@ -1,9 +1,7 @@
 import type { EventTime } from '../contract/events';
-import { HOUR_MS, type LocalDate } from './dates';
+import { HOUR_MS, MINUTES_PER_HOUR, type LocalDate } from './dates';
 import { createTimedEventTime, getCoveredDates, moveTimeToDate } from './eventTimes';
 import { toInstantMs, toLocalDateTime, type LocalDateTime } from './timeZones';
-
-const MINUTES_PER_HOUR = 60;
 
 export type TimeBoundary = 'start' | 'end';
 

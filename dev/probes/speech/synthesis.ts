@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '@alcove/display/voice/engine/audio';
+import { getRootMeanSquare, SAMPLE_RATE } from '@alcove/display/voice/engine/audio';
 import { execaSync } from 'execa';
 import { randomUUID } from 'node:crypto';
 import { readFileSync, rmSync } from 'node:fs';
@@ -30,10 +30,6 @@ function runSox(soxArguments: string[], input?: Uint8Array): Float32Array {
   // -R seeds sox's noise and dither.
   const { stdout } = execaSync('sox', ['-R', ...soxArguments], { input, encoding: 'buffer' });
   return new Float32Array(new Uint8Array(stdout).buffer);
-}
-
-function getRootMeanSquare(samples: Float32Array): number {
-  return Math.sqrt(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
 }
 
 const pinkNoise = runSox([

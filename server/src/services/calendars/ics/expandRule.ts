@@ -1,4 +1,10 @@
-import { DAY_MS, DAYS_PER_WEEK, HOUR_MS, MINUTE_MS } from '@alcove/shared/calendar/dates';
+import {
+  DAY_MS,
+  DAYS_PER_WEEK,
+  HOUR_MS,
+  MINUTE_MS,
+  MONTHS_PER_YEAR,
+} from '@alcove/shared/calendar/dates';
 import { createDayFilter, getWeekStartMs } from './dayFilter';
 import type { Rule } from './parseRule';
 import type { StepBudget } from './StepBudget';
@@ -9,7 +15,6 @@ import type { StepBudget } from './StepBudget';
 export type Zone = (wallMs: number) => number;
 
 export const SECOND_MS = 1000;
-const MONTHS_PER_YEAR = 12;
 const PERIOD_MONTHS = { YEARLY: MONTHS_PER_YEAR, MONTHLY: 1 };
 /** A slot is a day, or the whole period of a frequency that is shorter. */
 const SLOT_MS: Partial<Record<Rule['FREQ'], number>> = {
